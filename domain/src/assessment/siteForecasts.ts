@@ -1,0 +1,90 @@
+import { z } from 'zod';
+
+import { clampNumber, creditSchema, epochMsSchema } from '../common';
+import { normaliseAngleDeg } from '../geometry';
+
+/** The ridge wind is taken at this height above a take-off. */
+export const RIDGE_HEIGHT_M = 500;
+/** The upper wind is the strongest wind from a take-off up to this height above it. */
+export const UPPER_WIND_HEIGHT_M = 1000;
+
+/** The forecast for one position and the hour that starts at its time. */
+export interface SiteForecastHour {
+  windKmh: number | null;
+  gustKmh: number | null;
+  dirDeg: number | null;
+  upperWindKmh: number | null;
+  ridgeWindKmh: number | null;
+  ridgeDirDeg: number | null;
+  precipitationMmPerHour: number | null;
+}
+
+export const siteForecastsSchema = z.object({
+  model: z.string(),
+  runTime: epochMsSchema,
+  credit: creditSchema,
+  /** The start of each hour, ascending. Night hours may be left out. */
+  times: z.array(epochMsSchema),
+  /** The result of encodeForecastHours for each site or station id. */
+  seriesById: z.record(z.string(), z.string()),
+});
+export type SiteForecasts = z.infer<typeof siteForecastsSchema>;
+
+// Each value is one printable character, so a phone decodes only the hours that it assesses.
+const VALUES_PER_HOUR = 7;
+const NULL_CHARACTER = '!';
+const ZERO_CHARACTER_CODE = 35;
+const MAX_STEP_COUNT = 91;
+const DEGREES_PER_STEP = 5;
+const STEPS_PER_MM = 10;
+
+/** Saturates at MAX_STEP_COUNT, which is far above every limit. */
+function encodeSteps(stepCount: number | null): string {
+  if (stepCount === null || Number.isNaN(stepCount)) {
+    return NULL_CHARACTER;
+  }
+  return String.fromCharCode(ZERO_CHARACTER_CODE + clampNumber(Math.round(stepCount), 0, MAX_STEP_COUNT));
+}
+
+function encodeDirection(dirDeg: number | null): string {
+  return encodeSteps(dirDeg === null ? null : normaliseAngleDeg(dirDeg) / DEGREES_PER_STEP);
+}
+
+export function encodeForecastHours(hours: SiteForecastHour[]): string {
+  return hours
+    .flatMap((hour) => [
+      encodeSteps(hour.windKmh),
+      encodeSteps(hour.gustKmh),
+      encodeDirection(hour.dirDeg),
+      encodeSteps(hour.upperWindKmh),
+      encodeSteps(hour.ridgeWindKmh),
+      encodeDirection(hour.ridgeDirDeg),
+      encodeSteps(hour.precipitationMmPerHour === null ? null : hour.precipitationMmPerHour * STEPS_PER_MM),
+    ])
+    .join('');
+}
+
+function decodeSteps(series: string, characterIndex: number): number | null {
+  const stepCount = series.charCodeAt(characterIndex) - ZERO_CHARACTER_CODE;
+  return stepCount >= 0 ? stepCount : null;
+}
+
+function decodeDirection(series: string, characterIndex: number): number | null {
+  const stepCount = decodeSteps(series, characterIndex);
+  return stepCount === null ? null : stepCount * DEGREES_PER_STEP;
+}
+
+/** Every value is null for an `hourIndex` outside the series. */
+export function decodeForecastHour(series: string, hourIndex: number): SiteForecastHour {
+  const startIndex = hourIndex * VALUES_PER_HOUR;
+  const precipitationSteps = decodeSteps(series, startIndex + 6);
+  return {
+    windKmh: decodeSteps(series, startIndex),
+    gustKmh: decodeSteps(series, startIndex + 1),
+    dirDeg: decodeDirection(series, startIndex + 2),
+    upperWindKmh: decodeSteps(series, startIndex + 3),
+    ridgeWindKmh: decodeSteps(series, startIndex + 4),
+    ridgeDirDeg: decodeDirection(series, startIndex + 5),
+    precipitationMmPerHour: precipitationSteps === null ? null : precipitationSteps / STEPS_PER_MM,
+  };
+}

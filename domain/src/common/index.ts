@@ -1,0 +1,4 @@
+export * from './api';
+export * from './language';
+export * from './numbers';
+export * from './schemas';

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { idSchema, isoDateSchema } from '../common';
+import { memberIdSchema } from './member';
+
+export const LICENCE_CATEGORIES = ['paraglider', 'hangGlider'] as const;
+export const LICENCE_LEVELS = ['student', 'pilot', 'tandem', 'instructor'] as const;
+
+export const licenceSchema = z.object({
+  id: idSchema,
+  memberId: memberIdSchema,
+  category: z.enum(LICENCE_CATEGORIES),
+  level: z.enum(LICENCE_LEVELS),
+  number: z.string().trim().min(1).max(40),
+  issuedOn: isoDateSchema,
+  validUntil: isoDateSchema.nullable(),
+  endorsements: z.array(z.string().trim().min(1).max(80)),
+});
+export type Licence = z.infer<typeof licenceSchema>;

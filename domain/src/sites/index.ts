@@ -1,0 +1,3 @@
+export * from './club';
+export * from './notice';
+export * from './site';

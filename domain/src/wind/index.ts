@@ -1,0 +1,2 @@
+export * from './windLevel';
+export * from './windVector';
