@@ -1,0 +1,15 @@
+import { useGeodataSync } from '@/core/flows/useGeodataSync';
+import { useReferenceDataSync } from '@/core/flows/useReferenceDataSync';
+import { useRefreshTriggers } from '@/core/flows/useRefreshTriggers';
+import { useMemberSession } from '@/features/Membership/hooks/useMemberSession';
+import { usePushMessages } from '@/features/Push/usePushMessages';
+
+/** Runs the work that belongs to no screen. It is a component so that its updates do not render the navigator. */
+export function BackgroundSync() {
+  useRefreshTriggers();
+  useReferenceDataSync();
+  useGeodataSync();
+  useMemberSession();
+  usePushMessages();
+  return null;
+}

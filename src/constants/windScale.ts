@@ -1,0 +1,30 @@
+import { getWindLevel, type WindLevel, type WindMeasure } from '@favonio/domain';
+
+import { palette } from './colors';
+
+interface WindColors {
+  fill: string;
+  text: string;
+}
+
+export const windScale: Record<WindLevel, WindColors> = {
+  calm: { fill: '#E4E9ED', text: palette.neutral950 },
+  light: { fill: '#62C46E', text: palette.neutral950 },
+  moderate: { fill: '#FFD93D', text: palette.neutral950 },
+  fresh: { fill: '#FF9226', text: palette.neutral950 },
+  strong: { fill: '#D92B2B', text: palette.white },
+  severe: { fill: '#261B30', text: palette.white },
+};
+
+/** For a stale or absent value. */
+export const unknownWindColors: WindColors = { fill: palette.neutral300, text: palette.neutral950 };
+
+/** SVG paths that point north, centred on the origin. */
+export const windArrowPaths = {
+  station: 'M0 -16L9 13L0 7.5L-9 13Z',
+  chart: 'M0 -15L10 2L3.5 1V14H-3.5V1L-10 2Z',
+} as const;
+
+export function getWindColors(speedKmh: number | null, measure: WindMeasure): WindColors {
+  return speedKmh === null ? unknownWindColors : windScale[getWindLevel(speedKmh, measure)];
+}

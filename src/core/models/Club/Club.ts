@@ -1,0 +1,2 @@
+export { clubsQuery, useClub, useClubs } from './clubHooks';
+export { createClubRepository } from './createClubRepository';

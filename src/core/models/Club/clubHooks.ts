@@ -1,0 +1,23 @@
+import type { Club } from '@favonio/domain';
+import { useCallback } from 'react';
+
+import { createCollectionQuery } from '@/core/cache/createCollectionQuery';
+import type { Resource } from '@/core/cache/Resource';
+import { useCachedQuery } from '@/core/cache/useCachedQuery';
+import { useDerivedResource } from '@/core/cache/useDerivedResource';
+
+export const clubsQuery = createCollectionQuery<Club>('clubs', (repositories) => repositories.clubs);
+
+function sortClubsByName(clubs: Club[]): Club[] {
+  return [...clubs].sort((first, second) => first.name.localeCompare(second.name));
+}
+
+export function useClubs(): Resource<Club[]> {
+  return useDerivedResource(useCachedQuery(clubsQuery), sortClubsByName);
+}
+
+/** The data is null for an unknown id. */
+export function useClub(clubId: string): Resource<Club | null> {
+  const findClub = useCallback((clubs: Club[]) => clubs.find((club) => club.id === clubId) ?? null, [clubId]);
+  return useDerivedResource(useCachedQuery(clubsQuery), findClub);
+}

@@ -1,0 +1,2 @@
+export { createEmagramPointRepository } from './createEmagramPointRepository';
+export { emagramPointsQuery, useEmagramPoints } from './useEmagramPoints';

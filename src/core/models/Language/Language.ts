@@ -1,0 +1,1 @@
+export { setLanguageChoice, useLanguage, useLanguageChoice } from './languageStore';

@@ -1,0 +1,2 @@
+export { createNoticeRepository } from './createNoticeRepository';
+export { noticesQuery, useActiveNotices } from './noticeHooks';

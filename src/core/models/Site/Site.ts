@@ -1,0 +1,2 @@
+export { createSiteRepository } from './createSiteRepository';
+export { sitesQuery, useSite, useSites } from './siteHooks';

@@ -1,0 +1,2 @@
+export { createStationPairRepository } from './createStationPairRepository';
+export { stationPairsQuery, useStationPairs } from './useStationPairs';

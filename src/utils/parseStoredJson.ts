@@ -1,0 +1,13 @@
+import type { z } from 'zod';
+
+/** Returns null for an absent, truncated or otherwise corrupt value. */
+export function parseStoredJson<Value>(json: string | null, schema: z.ZodType<Value>): Value | null {
+  if (json === null) {
+    return null;
+  }
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    return null;
+  }
+}
