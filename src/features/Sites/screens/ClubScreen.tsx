@@ -1,0 +1,4 @@
+// TODO(livemap): stub, replace it
+export function ClubScreen() {
+  return null;
+}
