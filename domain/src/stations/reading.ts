@@ -15,7 +15,10 @@ export const readingSchema = z.object({
   gustKmh: z.number().nonnegative().nullable(),
   dirDeg: z.int().min(0).max(360).nullable(),
   tempC: z.number().nullable(),
+  humidityPct: z.number().nullable(),
   pressureHpa: z.number().nullable(),
   pressureReduction: z.enum(PRESSURE_REDUCTIONS).nullable(),
+  /** For converting flight levels, whatever `pressureReduction` is. */
+  qnhHpa: z.number().nullable(),
 });
 export type Reading = z.infer<typeof readingSchema>;
