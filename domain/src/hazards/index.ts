@@ -1,0 +1,4 @@
+export * from './obstacle';
+export * from './obstacleCell';
+export * from './protectedArea';
+export * from './proximity';
