@@ -6,6 +6,8 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 
 /** Half the height of Roboto's digits, as a fraction of the font size. */
 const HALF_CAP_HEIGHT = 0.35;
+/** The mean width of Roboto's characters, as a fraction of the font size. */
+const CHARACTER_WIDTH = 0.55;
 
 interface ChartTextProps extends Pick<TextProps, 'textAnchor' | 'fill'> {
   x: number;
@@ -15,6 +17,11 @@ interface ChartTextProps extends Pick<TextProps, 'textAnchor' | 'fill'> {
   weight?: FontWeight;
   fontSize?: number;
   children: string;
+}
+
+/** Svg text cannot be measured before it is drawn. */
+export function estimateTextWidth(text: string, fontSize: number): number {
+  return text.length * fontSize * CHARACTER_WIDTH;
 }
 
 export function ChartText({

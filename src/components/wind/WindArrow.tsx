@@ -4,6 +4,9 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { getWindColors, windArrowPaths } from '@/constants/windScale';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
+/** The wind of a station that has no reading. */
+export const UNKNOWN_WIND = { windKmh: null, gustKmh: null, dirDeg: null };
+
 interface WindArrowProps {
   wind: { windKmh: number | null; gustKmh: number | null; dirDeg: number | null };
   isStale?: boolean;
