@@ -1,0 +1,3 @@
+export { useAirspaceVolumes, useLowestAirspaceFloor, useNearbyWildlifeZones } from './airspaceHooks';
+export type { PointAirspace } from './airspaceHooks';
+export { airspacesQuery, wildlifeZonesQuery } from './zoneQueries';

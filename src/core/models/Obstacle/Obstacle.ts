@@ -1,0 +1,2 @@
+export { listObstacleDownloads, obstacleManifestQuery } from './obstacleQueries';
+export { useObstacleCells } from './useObstacleCells';

@@ -1,0 +1,2 @@
+export { listTerrainDownloads, terrainManifestQuery } from './terrainQueries';
+export { useTerrainHeight } from './useTerrainHeight';
