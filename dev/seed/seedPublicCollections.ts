@@ -1,15 +1,22 @@
+import path from 'node:path';
+
 import { addDays, clubSchema, getZurichDate, noticeSchema, siteInputSchema, type IsoDate } from '@favonio/domain';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import type { ServiceContext } from '@functions/BackendDependencies';
 
+import { readTextFile } from '../../scripts/imports/csv/readTextFile';
+import { importCsv } from '../../scripts/imports/importCsv';
 import { importDefaults } from '../../scripts/imports/importDefaults';
+import { siteImport } from '../../scripts/imports/kinds/siteImport';
+import { readRecordingIndex } from '../recordings/readRecordingIndex';
 import sampleClubs from '../sampleData/clubs.json';
 import sampleNotices from '../sampleData/notices.json';
 import sampleSites from '../sampleData/sites.json';
 import type { StackSettings } from '../stack/StackSettings';
 
 const SEED_AUTHOR = 'seed';
+const RECORDED_SITES_CLUB_ID = 'wolkenleiter';
 
 function createSampleSites() {
   return sampleSites.map((site) => ({
@@ -39,9 +46,27 @@ async function writeCollection(firestore: Firestore, collectionName: string, ent
   await batch.commit();
 }
 
-export async function seedPublicCollections({ firestore, clock }: ServiceContext, _settings: StackSettings) {
+/** The recorded sites name no club, so they all go to the club of the first test editor. */
+async function importRecordedSites(firestore: Firestore, recordingsDirectory: string): Promise<void> {
+  await importCsv(firestore, {
+    kind: siteImport,
+    csvText: readTextFile(path.join(recordingsDirectory, readRecordingIndex(recordingsDirectory).sitesFile)),
+    clubId: RECORDED_SITES_CLUB_ID,
+    shouldSkipInvalid: true,
+    printLine: () => {},
+  });
+}
+
+export async function seedPublicCollections(
+  { firestore, clock }: ServiceContext,
+  { dataSource }: Pick<StackSettings, 'dataSource'>,
+): Promise<void> {
   await writeCollection(firestore, 'clubs', clubSchema.array().parse(sampleClubs));
   await importDefaults(firestore);
+  if (dataSource.type === 'recordings') {
+    await importRecordedSites(firestore, dataSource.directory);
+    return;
+  }
   await writeCollection(firestore, 'sites', createSampleSites());
   await writeCollection(firestore, 'notices', createSampleNotices(getZurichDate(clock.getNowMs())));
 }
