@@ -1,1 +1,8 @@
+export * from './calculateConvection';
+export * from './createWindgram';
 export * from './emagramPoint';
+export * from './getAirAtAltitude';
+export { getSoundingLayers, interpolateSoundingWind, type SoundingLayer } from './interpolateSounding';
+export * from './profileForecast';
+export * from './temperatureLayers';
+export * from './windBarb';

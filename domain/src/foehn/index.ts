@@ -1,0 +1,4 @@
+export * from './calculateFoehnHours';
+export * from './findCrestStation';
+export * from './foehnForecast';
+export * from './foehnIndicator';

@@ -1,0 +1,2 @@
+export * from './getDayWeather';
+export * from './outlookForecast';
