@@ -1,0 +1,1 @@
+export { foehnQuery, useFoehnForecast } from './useFoehnForecast';

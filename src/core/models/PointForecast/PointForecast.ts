@@ -1,0 +1,1 @@
+export { createOutlookQuery, createProfileQuery, useOutlookForecast, useProfileForecast } from './pointForecastHooks';

@@ -1,0 +1,96 @@
+import { isRunOverdue, type FoehnForecast } from '@favonio/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { LoadingState } from '@/components/states/LoadingState';
+import { Skeleton } from '@/components/states/Skeleton';
+import { Touchable } from '@/components/Touchable';
+import { spacing } from '@/constants/layout';
+import { useAppNavigation } from '@/core/navigation/useAppNavigation';
+import { useCurrentHourMs } from '@/hooks/useToday';
+
+import { foehnLevelStyles } from '../foehnLevelStyles';
+import { useCurrentFoehnForecast } from '../hooks/useCurrentFoehnForecast';
+import { useUpcomingTimeFormatter } from '../hooks/useUpcomingTimeFormatter';
+
+/** A longer word, such as "Wahrscheinlich", does not fit half a card in the large type. */
+const MAX_LARGE_LABEL_LENGTH = 8;
+
+function useDetailText(forecast: FoehnForecast | undefined): string {
+  const { t } = useTranslation('foehn');
+  const formatUpcomingTime = useUpcomingTimeFormatter();
+  const currentHourMs = useCurrentHourMs();
+  const indicator = forecast?.pairs[0]?.indicator;
+  if (!forecast || !indicator) {
+    return t('summary.missing');
+  }
+  if (isRunOverdue(forecast, currentHourMs)) {
+    return t('summary.overdue');
+  }
+  const [episode] = indicator.episodes;
+  if (!episode) {
+    return indicator.isComplete ? t('horizon') : t('summary.incomplete');
+  }
+  return episode.onsetTime > currentHourMs
+    ? t('summary.onset', { time: formatUpcomingTime(episode.onsetTime) })
+    : t('summary.peak', { time: formatUpcomingTime(episode.peak.time) });
+}
+
+/** The main pair's indicator, for the map's bottom card. */
+export function FoehnSummary() {
+  const { t } = useTranslation('foehn');
+  const navigation = useAppNavigation();
+  const forecast = useCurrentFoehnForecast();
+  const detailText = useDetailText(forecast.data);
+
+  const indicator = forecast.data?.pairs[0]?.indicator;
+  const level = indicator?.level ?? 'unknown';
+  const episode = indicator?.episodes[0];
+  const label = t(`level.${episode?.strength ?? level}`);
+  const { color, icon } = foehnLevelStyles[level];
+
+  return (
+    <Touchable style={styles.summary} onPress={() => navigation.navigate('Foehn')}>
+      <Row gap="xs">
+        <AppText variant="overline" color="textSecondary" numberOfLines={1} style={styles.text}>
+          {episode ? t(`direction.${episode.direction}`) : t('name')}
+        </AppText>
+        <Icon name="chevron-right" color="textSecondary" />
+      </Row>
+      {forecast.status === 'loading' ? (
+        <LoadingState>
+          <Skeleton width="70%" height={24} />
+          <Skeleton width="90%" height={12} />
+        </LoadingState>
+      ) : (
+        <>
+          <Row gap="xs" style={styles.level}>
+            <Icon name={icon} size={20} color={color} />
+            <AppText
+              variant={label.length > MAX_LARGE_LABEL_LENGTH ? 'titleSmall' : 'metricLarge'}
+              weight="black"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.text}
+            >
+              {label}
+            </AppText>
+          </Row>
+          <AppText variant="caption" color="textSecondary">
+            {detailText}
+          </AppText>
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  level: { minHeight: 30, marginRight: -spacing.md },
+  text: { flex: 1 },
+});

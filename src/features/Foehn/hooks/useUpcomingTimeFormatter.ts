@@ -1,0 +1,11 @@
+import { getZurichDate } from '@favonio/domain';
+
+import { useFormatters } from '@/hooks/useFormatters';
+import { useToday } from '@/hooks/useToday';
+
+/** Formats "18:00" for today and "Sat 18:00" for a later day. */
+export function useUpcomingTimeFormatter(): (timeMs: number) => string {
+  const { formatTime } = useFormatters();
+  const today = useToday();
+  return (timeMs) => formatTime(timeMs, getZurichDate(timeMs) === today ? 'time' : 'weekdayAndTime');
+}

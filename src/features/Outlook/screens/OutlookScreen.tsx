@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { ScrollScreen } from '@/components/screen/ScrollScreen';
+import { TabHeader } from '@/components/screen/TabHeader';
+import { EmptyState } from '@/components/states/EmptyState';
+import type { TabScreenProps } from '@/core/navigation/routes';
+import { WhereToFly } from '@/features/Assessment/components/WhereToFly';
+import { PositionPicker } from '@/features/LiveMap/components/PositionPicker';
+import { useToday } from '@/hooks/useToday';
+
+import { LocationField } from '../components/LocationField';
+import { LocationShortcuts } from '../components/LocationShortcuts';
+import { OutlookCard } from '../components/OutlookCard';
+import { PositionFailureNotice } from '../components/PositionFailureNotice';
+import { SiteSearchResults } from '../components/SiteSearchResults';
+import { useLinkedSite } from '../hooks/useLinkedSite';
+import { useLocationChooser } from '../hooks/useLocationChooser';
+import { useOutlookLocation } from '../hooks/useOutlookLocation';
+
+export function OutlookScreen(screenProps: TabScreenProps<'Outlook'>) {
+  const { t } = useTranslation(['outlook', 'common']);
+  const location = useOutlookLocation();
+  const chooser = useLocationChooser();
+  const today = useToday();
+  const [requestedDate, setRequestedDate] = useState(today);
+  const selectedDate = requestedDate < today ? today : requestedDate;
+  useLinkedSite(screenProps, chooser.chooseSite);
+
+  function renderContent() {
+    if (chooser.query?.trim()) {
+      return <SiteSearchResults query={chooser.query} onSelect={chooser.chooseSite} />;
+    }
+    if (chooser.query !== null) {
+      return <LocationShortcuts chooser={chooser} />;
+    }
+    if (!location) {
+      return (
+        <>
+          <Card>
+            <EmptyState icon="sun" title={t('firstUse.title')} message={t('firstUse.message')} />
+          </Card>
+          <LocationShortcuts chooser={chooser} />
+        </>
+      );
+    }
+    return (
+      <>
+        <OutlookCard position={location.position} selectedDate={selectedDate} onSelectDate={setRequestedDate} />
+        <WhereToFly origin={location.position} date={selectedDate} />
+      </>
+    );
+  }
+
+  return (
+    <ScrollScreen isRefreshable header={<TabHeader title={t('common:tabs.outlook')} />}>
+      <LocationField locationName={location?.name ?? ''} chooser={chooser} />
+      {chooser.positionFailure && <PositionFailureNotice failure={chooser.positionFailure} />}
+      {renderContent()}
+      {chooser.isPickerOpen && (
+        <PositionPicker
+          title={t('search.pickOnMap')}
+          initialPosition={location?.position ?? null}
+          onConfirm={chooser.choosePosition}
+          onCancel={chooser.closeChooser}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
