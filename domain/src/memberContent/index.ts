@@ -1,1 +1,4 @@
+export * from './favourite';
 export * from './feedback';
+export * from './mutation';
+export * from './siteNote';

@@ -1,2 +1,4 @@
 export * from './licence';
 export * from './member';
+export * from './membershipCard';
+export * from './signIn';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, isoDateSchema } from '../common';
+import { idSchema, isoDateSchema, type IsoDate } from '../common';
 import { memberIdSchema } from './member';
 
 export const LICENCE_CATEGORIES = ['paraglider', 'hangGlider'] as const;
@@ -17,3 +17,17 @@ export const licenceSchema = z.object({
   endorsements: z.array(z.string().trim().min(1).max(80)),
 });
 export type Licence = z.infer<typeof licenceSchema>;
+
+/** `validUntil` is inclusive. A licence without one does not expire. */
+export function isLicenceExpired({ validUntil }: Licence, today: IsoDate): boolean {
+  return validUntil !== null && validUntil < today;
+}
+
+/** Valid licences first, and the most recently issued first within each group. */
+export function sortLicences(licences: Licence[], today: IsoDate): Licence[] {
+  return [...licences].sort(
+    (first, second) =>
+      Number(isLicenceExpired(first, today)) - Number(isLicenceExpired(second, today)) ||
+      second.issuedOn.localeCompare(first.issuedOn),
+  );
+}

@@ -1,0 +1,3 @@
+import type { BackendDependencies } from '../../BackendDependencies';
+
+export type AccountContext = Omit<BackendDependencies, 'providers' | 'allowedOrigins'>;
