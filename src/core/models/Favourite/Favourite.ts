@@ -1,0 +1,2 @@
+export { createFavouriteRepository } from './createFavouriteRepository';
+export { getFavouriteSiteIds, useFavourite, useFavourites, useFavouriteTargetIds } from './favouriteQueries';

@@ -1,0 +1,2 @@
+export { createFeedbackRepository } from './createFeedbackRepository';
+export { useSentFeedback } from './useSentFeedback';

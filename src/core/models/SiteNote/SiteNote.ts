@@ -1,0 +1,2 @@
+export { createSiteNoteRepository } from './createSiteNoteRepository';
+export { useSiteNote } from './useSiteNote';

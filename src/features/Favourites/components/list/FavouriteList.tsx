@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { ResourceStatusNotice } from '@/components/states/ResourceStatusNotice';
+import { StationRow } from '@/components/wind/StationRow';
+import { useCachedQuery } from '@/core/cache/useCachedQuery';
+import { useFavouriteTargetIds } from '@/core/models/Favourite/Favourite';
+import { useActiveNotices } from '@/core/models/Notice/Notice';
+import { sitesQuery } from '@/core/models/Site/Site';
+import { useStations } from '@/core/models/Station/Station';
+import { BriefingCard } from '@/features/Briefing/components/BriefingCard';
+import { useToday } from '@/hooks/useToday';
+
+import { hideOfflineStatus } from '../../hideOfflineStatus';
+import { FavouriteSection } from './FavouriteSection';
+import { FavouriteSiteRow } from './FavouriteSiteRow';
+
+export function FavouriteList({ isEditing }: { isEditing: boolean }) {
+  const { t } = useTranslation('favourites');
+  const siteIds = useFavouriteTargetIds('site');
+  const stationIds = useFavouriteTargetIds('station');
+  // Unlike useSites, this includes retired sites, so that a favourite shows why it left the map.
+  const sites = hideOfflineStatus(useCachedQuery(sitesQuery));
+  const stations = useStations();
+  const noticesBySiteId = useActiveNotices(useToday()).data;
+
+  return (
+    <>
+      <BriefingCard siteIds={siteIds} stationIds={stationIds} />
+      <ResourceStatusNotice state={stations} hasData={stations.data !== undefined} errorTitle={t('windFailed')} />
+      <ResourceStatusNotice state={sites} hasData={sites.data !== undefined} errorTitle={t('sites.loadFailed')} />
+      <FavouriteSection
+        kind="site"
+        targetIds={siteIds}
+        targets={sites}
+        isEditing={isEditing}
+        renderRow={(site) => <FavouriteSiteRow site={site} noticeCount={noticesBySiteId?.get(site.id)?.length ?? 0} />}
+      />
+      <FavouriteSection
+        kind="station"
+        targetIds={stationIds}
+        targets={stations}
+        isEditing={isEditing}
+        renderRow={(station) => <StationRow station={station} />}
+      />
+    </>
+  );
+}
