@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { clampNumber, creditSchema, epochMsSchema } from '../common';
+import { clampNumber, epochMsSchema } from '../common';
 import { normaliseAngleDeg } from '../geometry';
+import { forecastRunSchema } from '../meteorology';
 
 /** The ridge wind is taken at this height above a take-off. */
 export const RIDGE_HEIGHT_M = 500;
@@ -19,10 +20,7 @@ export interface SiteForecastHour {
   precipitationMmPerHour: number | null;
 }
 
-export const siteForecastsSchema = z.object({
-  model: z.string(),
-  runTime: epochMsSchema,
-  credit: creditSchema,
+export const siteForecastsSchema = forecastRunSchema.extend({
   /** The start of each hour, ascending. Night hours may be left out. */
   times: z.array(epochMsSchema),
   /** The result of encodeForecastHours for each site or station id. */
@@ -72,6 +70,12 @@ function decodeSteps(series: string, characterIndex: number): number | null {
 function decodeDirection(series: string, characterIndex: number): number | null {
   const stepCount = decodeSteps(series, characterIndex);
   return stepCount === null ? null : stepCount * DEGREES_PER_STEP;
+}
+
+/** The part of decodeForecastHour that a landing needs. */
+export function decodeForecastSpeeds(series: string, hourIndex: number): Pick<SiteForecastHour, 'windKmh' | 'gustKmh'> {
+  const startIndex = hourIndex * VALUES_PER_HOUR;
+  return { windKmh: decodeSteps(series, startIndex), gustKmh: decodeSteps(series, startIndex + 1) };
 }
 
 /** Every value is null for an `hourIndex` outside the series. */

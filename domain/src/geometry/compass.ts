@@ -16,8 +16,8 @@ export function normaliseAngleDeg(angleDeg: number): number {
 
 /** The smaller angle between two directions, in [0, 180]. */
 export function calculateAngleDifferenceDeg(firstDeg: number, secondDeg: number): number {
-  const differenceDeg = normaliseAngleDeg(firstDeg - secondDeg);
-  return Math.min(differenceDeg, 360 - differenceDeg);
+  const differenceDeg = Math.abs(firstDeg - secondDeg) % 360;
+  return differenceDeg > 180 ? 360 - differenceDeg : differenceDeg;
 }
 
 function findSector<Sector>(sectors: readonly Sector[], angleDeg: number): Sector {
