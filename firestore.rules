@@ -10,11 +10,16 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/members/$(request.auth.uid)).data;
     }
 
+    // A custom token can be exchanged for an hour and each exchange renews auth_time, so codeVerifiedAt takes precedence.
+    function getSignInTimeMs() {
+      return request.auth.token.get('codeVerifiedAt', request.auth.token.auth_time) * 1000;
+    }
+
     // Account deletion sets sessionsValidFrom, which invalidates every token issued before it.
     function isMember() {
       return request.auth != null
         && getMember().authSubject == request.auth.uid
-        && request.auth.token.auth_time * 1000 >= getMember().get('sessionsValidFrom', timestamp.value(0)).toMillis();
+        && getSignInTimeMs() >= getMember().get('sessionsValidFrom', timestamp.value(0)).toMillis();
     }
 
     function isOwner(memberId) {
@@ -143,6 +148,8 @@ service cloud.firestore {
     match /clubs/{clubId} {
       function isValidClub(club) {
         return hasSyncedFields(club, ['name', 'region', 'contactNote', 'websiteUrl'])
+          // Only the deleteClub callable deletes, because rules cannot check that a club has no sites.
+          && !('deletedAt' in club)
           && isText(club.name, 3, 80)
           && isText(club.region, 0, 80)
           && isText(club.contactNote, 0, 1000)
@@ -212,7 +219,9 @@ service cloud.firestore {
 
     match /feedback/{feedbackId} {
       function isValidFeedback(feedback) {
-        return hasExactFields(feedback, ['memberId', 'category', 'text', 'appVersion', 'diagnostics', 'createdAt', 'status'])
+        return hasExactFields(feedback, ['memberId', 'category', 'text', 'appVersion', 'diagnostics', 'createdAt',
+            'status', 'submissionId'])
+          && isId(feedback.submissionId)
           && (feedback.memberId == null || isOwner(feedback.memberId))
           && feedback.category in ['bug', 'idea', 'data']
           && isText(feedback.text, 10, 2000)

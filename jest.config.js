@@ -11,6 +11,7 @@ const modulePathIgnorePatterns = ['<rootDir>/(dev/|functions/)?build/'];
 
 /** Name prefixes of packages that ship only ES modules or untranspiled source. */
 const ES_MODULE_PACKAGES = ['d3-', 'internmap', 'flatbush', 'flatqueue', 'cheap-ruler', 'pbf', '@mapbox/tiny-sdf'];
+const DECODER_PACKAGES = ['h5wasm', '@openmeteo'];
 const REACT_NATIVE_PACKAGES = ['@?react-native', '@?expo', '@react-navigation', 'standard-navigation', '@maplibre'];
 const APP_PACKAGES = ['@gluestack-ui', '@gorhom', '@shopify', '@?firebase'];
 
@@ -18,10 +19,11 @@ function createNodeProject(displayName, testMatch) {
   return {
     displayName,
     testMatch,
-    moduleNameMapper,
+    // h5wasm exports this file only under the `import` condition, which Jest does not apply.
+    moduleNameMapper: { ...moduleNameMapper, '^h5wasm/node$': '<rootDir>/node_modules/h5wasm/dist/node/hdf5_hl.js' },
     modulePathIgnorePatterns,
-    transform: { '\\.m?[jt]s$': '@swc/jest' },
-    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+    transform: { '\\.[cm]?[jt]s$': '@swc/jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${[...ES_MODULE_PACKAGES, ...DECODER_PACKAGES].join('|')})`],
     setupFiles: ['<rootDir>/tests/support/seedPropertyTests.ts'],
   };
 }

@@ -31,5 +31,7 @@ export async function startScheduler(functionsUrl: string, jobs: ScheduledJob[])
     }
   }
 
-  await Promise.all(jobs.map(runJob));
+  // The first job ingests the stations, whose positions the forecast jobs read.
+  await Promise.all(jobs.slice(0, 1).map(runJob));
+  await Promise.all(jobs.slice(1).map(runJob));
 }

@@ -1,4 +1,4 @@
-import { copyFileSync, mkdirSync, rmSync, watchFile, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, rmSync, symlinkSync, watchFile, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { context } from 'esbuild';
@@ -43,6 +43,12 @@ export async function writeEmulatorProject(settings: StackSettings, { isWatching
   const functionsDirectory = path.join(buildDirectory, 'functions');
   rmSync(buildDirectory, { recursive: true, force: true });
   mkdirSync(functionsDirectory, { recursive: true });
+  // The bundle must resolve the functions' own versions of packages that npm did not hoist.
+  symlinkSync(
+    path.join(PROJECT_DIRECTORY, 'functions/node_modules'),
+    path.join(functionsDirectory, 'node_modules'),
+    'junction',
+  );
 
   writeJsonFile(buildDirectory, 'firebase.json', createFirebaseConfig(settings));
   writeJsonFile(functionsDirectory, 'package.json', { main: 'index.js', dependencies: functionsPackage.dependencies });

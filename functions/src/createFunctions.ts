@@ -10,6 +10,7 @@ import { createHttpApp } from './handlers/http/createHttpApp';
 import { createTileRouter } from './handlers/routes/createTileRouter';
 import { createScheduledFunction } from './handlers/schedules/createScheduledFunction';
 import { createScheduledJobs } from './handlers/schedules/createScheduledJobs';
+import { createAccountTriggers } from './handlers/triggers/createAccountTriggers';
 
 const MAX_INSTANCE_COUNT = 10;
 
@@ -21,6 +22,7 @@ export function createFunctions(dependencies: BackendDependencies) {
     api: onRequest({ memory: '1GiB' }, createApiApp(dependencies)),
     tiles: onRequest({ memory: '512MiB' }, createHttpApp(dependencies, [createTileRouter(dependencies)])),
     ...createAccountCallables(dependencies),
+    ...createAccountTriggers(dependencies),
     ...createAdministrationCallables(dependencies),
     ...Object.fromEntries(jobs.map((job) => [job.name, createScheduledFunction(job)])),
   };

@@ -1,4 +1,4 @@
-import { getWindLevel, type WindLevel, type WindMeasure } from '@favonio/domain';
+import { getWindLevel, WIND_LEVEL_COLORS, type WindLevel, type WindMeasure } from '@favonio/domain';
 
 import { palette } from './colors';
 
@@ -8,12 +8,12 @@ interface WindColors {
 }
 
 export const windScale: Record<WindLevel, WindColors> = {
-  calm: { fill: '#E4E9ED', text: palette.neutral950 },
-  light: { fill: '#62C46E', text: palette.neutral950 },
-  moderate: { fill: '#FFD93D', text: palette.neutral950 },
-  fresh: { fill: '#FF9226', text: palette.neutral950 },
-  strong: { fill: '#D92B2B', text: palette.white },
-  severe: { fill: '#261B30', text: palette.white },
+  calm: { fill: WIND_LEVEL_COLORS.calm, text: palette.neutral950 },
+  light: { fill: WIND_LEVEL_COLORS.light, text: palette.neutral950 },
+  moderate: { fill: WIND_LEVEL_COLORS.moderate, text: palette.neutral950 },
+  fresh: { fill: WIND_LEVEL_COLORS.fresh, text: palette.neutral950 },
+  strong: { fill: WIND_LEVEL_COLORS.strong, text: palette.white },
+  severe: { fill: WIND_LEVEL_COLORS.severe, text: palette.white },
 };
 
 /** For a stale or absent value. */

@@ -18,6 +18,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// @gluestack-ui/toast uses React Native's deprecated SafeAreaView, which would warn in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
 // Node's streams, which Response uses, need the real microtask and immediate queues.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 

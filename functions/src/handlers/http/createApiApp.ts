@@ -5,6 +5,7 @@ import { createAirspaceRouter } from '../routes/createAirspaceRouter';
 import { createCardCheckRouter } from '../routes/createCardCheckRouter';
 import { createForecastMapRouter } from '../routes/createForecastMapRouter';
 import { createHazardRouter } from '../routes/createHazardRouter';
+import { createMapCreditRouter } from '../routes/createMapCreditRouter';
 import { createPointForecastRouter } from '../routes/createPointForecastRouter';
 import { createStationRouter } from '../routes/createStationRouter';
 import { createHttpApp } from './createHttpApp';
@@ -17,6 +18,7 @@ export function createApiApp(dependencies: BackendDependencies): Express {
     createHazardRouter(dependencies),
     createPointForecastRouter(dependencies),
     createForecastMapRouter(dependencies),
+    createMapCreditRouter(dependencies),
     createCardCheckRouter(dependencies),
   ]);
 }
