@@ -1,0 +1,3 @@
+export { siteForecastsQuery, useStationForecast } from './siteForecastQueries';
+export { useAssessmentInputs } from './useAssessmentInputs';
+export { useRepresentativeStation } from './useRepresentativeStation';

@@ -1,0 +1,1 @@
+export { selectLimitPreset, setCustomLimits, useWindLimits } from './windLimitsStore';
