@@ -10,6 +10,7 @@ import { createDeviceNetworkService } from '@/core/services/device/createDeviceN
 
 import { connectToEmulators, devBackendConfig } from '../app/connectToEmulators';
 import { createPreviewFileStorage } from './createPreviewFileStorage';
+import { createPreviewOfflineMapService } from './createPreviewOfflineMapService';
 import { PreviewMapView } from './map/PreviewMapView';
 
 export function createPreviewServices(): AppServices {
@@ -21,6 +22,7 @@ export function createPreviewServices(): AppServices {
     repositories: createRepositories(firebase),
     network: createDeviceNetworkService(),
     location: createDeviceLocationService(),
+    offlineMaps: createPreviewOfflineMapService(functionsUrl),
     push: createInAppPushService(dataServices),
     MapView: PreviewMapView,
   };

@@ -1,6 +1,7 @@
 import { useGeodataSync } from '@/core/flows/useGeodataSync';
 import { useReferenceDataSync } from '@/core/flows/useReferenceDataSync';
 import { useRefreshTriggers } from '@/core/flows/useRefreshTriggers';
+import { useBriefingSync } from '@/core/models/Briefing/Briefing';
 import { useMemberSession } from '@/features/Membership/hooks/useMemberSession';
 import { usePushMessages } from '@/features/Push/usePushMessages';
 
@@ -9,6 +10,7 @@ export function BackgroundSync() {
   useRefreshTriggers();
   useReferenceDataSync();
   useGeodataSync();
+  useBriefingSync();
   useMemberSession();
   usePushMessages();
   return null;

@@ -30,3 +30,9 @@ export function formatDistance(distanceM: number): string {
   }
   return `${formatNumber(distanceM / 1000, distanceM < 9950 ? 1 : 0)} km`;
 }
+
+/** "0.4 MB" or "14 MB". */
+export function formatMegabytes(sizeBytes: number): string {
+  const megabytes = sizeBytes / 1_000_000;
+  return `${formatNumber(megabytes, megabytes < 9.95 ? 1 : 0)} MB`;
+}

@@ -2,13 +2,15 @@ import type { AppServices } from '../services/AppServices';
 
 export type CacheKey = readonly (string | number)[];
 
+export const STORED_RETENTIONS = ['permanent', 'member', 'weather'] as const;
+
 /**
  * - `permanent`: stored, never evicted.
  * - `member`: stored until sign-out.
  * - `weather`: stored, evicted by age and total size.
  * - `memory`: not stored. For decoded files and online-only lists.
  */
-export type Retention = 'permanent' | 'member' | 'weather' | 'memory';
+export type Retention = (typeof STORED_RETENTIONS)[number] | 'memory';
 
 export interface LoadResult<Value> {
   value: Value;

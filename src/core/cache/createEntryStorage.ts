@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { parseStoredJson } from '@/utils/parseStoredJson';
 
 import type { FileStorage } from '../services/FileStorage';
-import type { CacheEntry, CacheKey } from './CachedQuery';
+import { STORED_RETENTIONS, type CacheEntry, type CacheKey } from './CachedQuery';
 import { createFileName } from './createFileName';
 import { logStorageFailure } from './logStorageFailure';
 
@@ -17,20 +17,24 @@ const STORAGE_KEY_PREFIX = 'query:';
 const MAX_INLINE_LENGTH = 600_000;
 const FILE_MARKER = 'file';
 
-const recordSchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
+export interface KeyedEntry {
+  key: CacheKey;
+  entry: CacheEntry<unknown>;
+}
+
+export const keyedEntrySchema: z.ZodType<KeyedEntry> = z.object({
   key: z.array(z.union([z.string(), z.number()])),
   entry: z.object({
     value: z.unknown().refine((value) => value !== undefined),
     syncToken: z.string().optional(),
-    retention: z.enum(['permanent', 'member', 'weather']),
+    retention: z.enum(STORED_RETENTIONS),
     syncedAtMs: epochMsSchema,
   }),
 });
 
-export interface StoredEntry {
-  key: CacheKey;
-  entry: CacheEntry<unknown>;
+const recordSchema = keyedEntrySchema.and(z.object({ formatVersion: z.literal(FORMAT_VERSION) }));
+
+export interface StoredEntry extends KeyedEntry {
   sizeBytes: number;
 }
 

@@ -5,13 +5,23 @@ import { sum } from 'd3-array';
 import type { Unsubscribe } from '@/utils/createListenerSet';
 
 import type { FileStorage } from '../services/FileStorage';
-import type { CachedQuery, CacheEntry, CacheKey, LoadResult, Retention } from './CachedQuery';
-import { createEntryStorage, type StoredEntry } from './createEntryStorage';
+import {
+  STORED_RETENTIONS,
+  type CachedQuery,
+  type CacheEntry,
+  type CacheKey,
+  type LoadResult,
+  type Retention,
+} from './CachedQuery';
+import { createEntryStorage, type KeyedEntry, type StoredEntry } from './createEntryStorage';
 import { logStorageFailure } from './logStorageFailure';
 import { selectOverflow } from './selectOverflow';
 
 const MAX_WEATHER_AGE_MS = 7 * DAY_MS;
 const MAX_WEATHER_BYTES = 4_000_000;
+
+/** Marks a restored copy as stale, so that the first screen that shows it refreshes it. */
+const RESTORED_UPDATE_TIME = 0;
 
 /** The query cache, mirrored to the phone's storage. */
 export interface OfflineCache {
@@ -23,14 +33,19 @@ export interface OfflineCache {
   subscribeToEntry<Value>(query: CachedQuery<Value>, listener: (entry: CacheEntry<Value>) => void): Unsubscribe;
   /** Removes all entries of one retention from memory and storage, and discards their pending loads. */
   removeEntries(retention: Retention): Promise<void>;
-  getStoredBytes(): number;
+  /** Replaces the fallback entries, which the caller stores itself. Each is served whenever no newer one is cached. */
+  pinEntries(entries: KeyedEntry[]): void;
+  getStoredBytes(retention: Retention): number;
   waitForWrites(): Promise<void>;
 }
 
 export function createOfflineCache(clock: Clock, fileStorage: FileStorage): OfflineCache {
-  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity }, mutations: { networkMode: 'always' } },
+  });
   const storage = createEntryStorage(fileStorage);
   const storedEntries = new Map<string, StoredEntry>();
+  let pinnedEntries: KeyedEntry[] = [];
   let lastOperation = Promise.resolve();
 
   /** Runs storage operations in order, so that a late write cannot undo a removal. */
@@ -52,11 +67,19 @@ export function createOfflineCache(clock: Clock, fileStorage: FileStorage): Offl
     return [...storedEntries.values()].filter(({ entry }) => entry.retention === retention);
   }
 
+  function restoreEntry({ key, entry }: KeyedEntry): void {
+    const cachedEntry = queryClient.getQueryData<CacheEntry<unknown>>(key);
+    if (!cachedEntry || cachedEntry.syncedAtMs < entry.syncedAtMs) {
+      queryClient.setQueryData(key, entry, { updatedAt: RESTORED_UPDATE_TIME });
+    }
+  }
+
   async function deleteStoredEntries(entries: Iterable<StoredEntry>): Promise<void> {
     for (const { key } of entries) {
       await storage.deleteEntry(key);
       storedEntries.delete(hashKey(key));
       queryClient.removeQueries({ queryKey: key, exact: true, type: 'inactive', fetchStatus: 'idle' });
+      pinnedEntries.forEach(restoreEntry);
     }
   }
 
@@ -68,8 +91,8 @@ export function createOfflineCache(clock: Clock, fileStorage: FileStorage): Offl
   }
 
   subscribeToUpdates((key, entry) => {
-    const isStored = storedEntries.get(hashKey(key))?.entry === entry;
-    if (entry.retention !== 'memory' && !isStored) {
+    const isRestored = queryClient.getQueryState(key)?.dataUpdatedAt === RESTORED_UPDATE_TIME;
+    if (STORED_RETENTIONS.some((retention) => retention === entry.retention) && !isRestored) {
       void enqueueOperation(async () => {
         storedEntries.set(hashKey(key), await storage.writeEntry(key, entry));
         await evictWeatherEntries();
@@ -83,8 +106,7 @@ export function createOfflineCache(clock: Clock, fileStorage: FileStorage): Offl
     async restoreEntries() {
       for (const stored of await storage.readEntries()) {
         storedEntries.set(hashKey(stored.key), stored);
-        // updatedAt 0 marks the copy as stale, so the first screen that shows it refreshes it.
-        queryClient.setQueryData(stored.key, stored.entry, { updatedAt: 0 });
+        restoreEntry(stored);
       }
     },
 
@@ -107,10 +129,16 @@ export function createOfflineCache(clock: Clock, fileStorage: FileStorage): Offl
         predicate: ({ queryKey, meta }) =>
           retention === (meta?.retention ?? queryClient.getQueryData<CacheEntry<unknown>>(queryKey)?.retention),
       });
+      pinnedEntries.forEach(restoreEntry);
       return enqueueOperation(() => deleteStoredEntries(findStoredEntries(retention)));
     },
 
-    getStoredBytes: () => sum(storedEntries.values(), (stored) => stored.sizeBytes),
+    pinEntries(entries) {
+      pinnedEntries = entries;
+      pinnedEntries.forEach(restoreEntry);
+    },
+
+    getStoredBytes: (retention) => sum(findStoredEntries(retention), (stored) => stored.sizeBytes),
     waitForWrites: () => lastOperation,
   };
 }

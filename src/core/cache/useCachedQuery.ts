@@ -1,4 +1,4 @@
-import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 
 import { useHasLasted } from '@/hooks/useHasLasted';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -11,7 +11,12 @@ import type { CachedQuery, CacheEntry } from './CachedQuery';
 import { createQueryOptions } from './createQueryOptions';
 import type { Resource, ResourceStatus } from './Resource';
 
-type EntryResult<Value> = UseQueryResult<CacheEntry<Value>>;
+interface EntryResult<Value> {
+  data: Pick<CacheEntry<Value>, 'value' | 'syncedAtMs'> | undefined;
+  error: Error | null;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+}
 
 function useIsUnreachable(isFetching: boolean): boolean {
   const isOnline = useIsOnline();
@@ -40,12 +45,17 @@ function createResource<Value>(result: EntryResult<Value>, isUnreachable: boolea
   };
 }
 
+/** Converts a TanStack Query result. */
+export function useQueryResource<Value>(result: EntryResult<Value>): Resource<Value> {
+  return createResource(result, useIsUnreachable(result.isFetching));
+}
+
 /** Returns the stored copy at once and refreshes it while the screen is visible. */
 export function useCachedQuery<Value>(query: CachedQuery<Value>, { isEnabled = true } = {}): Resource<Value> {
   const services = useServices();
   const isVisible = useIsScreenVisible();
   const result = useQuery({ ...createQueryOptions(services, query), enabled: isEnabled, subscribed: isVisible });
-  return createResource(result, useIsUnreachable(result.isFetching));
+  return useQueryResource(result);
 }
 
 /** useCachedQuery for a list whose length varies. */

@@ -10,6 +10,7 @@ import type { ServerClock } from './createServerClock';
 import type { FileStorage } from './FileStorage';
 import type { LocationService } from './LocationService';
 import type { NetworkService } from './NetworkService';
+import type { OfflineMapService } from './OfflineMapService';
 import type { PushService } from './PushService';
 
 /** Everything that an entry point hands to the app. */
@@ -23,6 +24,7 @@ export interface AppServices {
   fileStorage: FileStorage;
   network: NetworkService;
   location: LocationService;
+  offlineMaps: OfflineMapService;
   push: PushService;
   MapView: ComponentType<MapViewProps>;
 }

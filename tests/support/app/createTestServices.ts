@@ -1,6 +1,7 @@
 import { NativeMapView } from '@/components/map/NativeMapView';
 import type { AppServices } from '@/core/services/AppServices';
 import { createDataServices } from '@/core/services/createDataServices';
+import { createDeviceOfflineMapService } from '@/core/services/device/createDeviceOfflineMapService';
 import { FakePushService } from '@dev/FakePushService';
 import { createFakeMemberRepositories } from '@dev/fakes/createFakeMemberRepositories';
 import { createFakePublicRepositories } from '@dev/fakes/createFakePublicRepositories';
@@ -39,7 +40,13 @@ export function createTestServices(environment = createEnvironment()): TestServi
     deviceClock,
     monotonicClock: serverClock,
   });
-  return { ...environment, ...dataServices, fileStorage, MapView: NativeMapView };
+  return {
+    ...environment,
+    ...dataServices,
+    fileStorage,
+    offlineMaps: createDeviceOfflineMapService(FAKE_FUNCTIONS_URL),
+    MapView: NativeMapView,
+  };
 }
 
 /** The services of the next app start: the same storage and backend, and nothing in memory. */

@@ -8,6 +8,7 @@ import { createDataServices } from '../createDataServices';
 import { createDeviceFileStorage } from './createDeviceFileStorage';
 import { createDeviceLocationService } from './createDeviceLocationService';
 import { createDeviceNetworkService } from './createDeviceNetworkService';
+import { createDeviceOfflineMapService } from './createDeviceOfflineMapService';
 
 export function createDeviceServices(firebase: FirebaseClients, functionsUrl: string): AppServices {
   const dataServices = createDataServices({ functionsUrl, fileStorage: createDeviceFileStorage() });
@@ -16,6 +17,7 @@ export function createDeviceServices(firebase: FirebaseClients, functionsUrl: st
     repositories: createRepositories(firebase),
     network: createDeviceNetworkService(),
     location: createDeviceLocationService(),
+    offlineMaps: createDeviceOfflineMapService(functionsUrl),
     push: createInAppPushService(dataServices),
     MapView: NativeMapView,
   };

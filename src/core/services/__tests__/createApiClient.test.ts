@@ -1,0 +1,42 @@
+import { MINUTE_MS } from '@favonio/domain';
+
+import { FakeClock } from '@dev/fakes/FakeClock';
+
+import { createApiClient, type FetchFunction } from '../createApiClient';
+import { createServerClock } from '../createServerClock';
+import { ConnectionError } from '../requestErrors';
+
+const SERVER_HEADERS = { 'X-Server-Time': '1900000000000' };
+
+function createTestClient(fetch: FetchFunction) {
+  const clock = createServerClock(new FakeClock(), new FakeClock(0));
+  return { clock, api: createApiClient({ baseUrl: 'https://backend.test', fetch, clock }) };
+}
+
+describe('createApiClient', () => {
+  it('corrects the clock from a 304 response', async () => {
+    const { api, clock } = createTestClient(async () => new Response(null, { status: 304, headers: SERVER_HEADERS }));
+
+    await api.fetchJson('/stations', 'W/"v1"');
+
+    expect(clock.getNowMs()).toBe(1_900_000_000_000);
+  });
+
+  it("treats a captive portal's page as a missing connection", async () => {
+    const { api } = createTestClient(async () => new Response('<html>Log in</html>'));
+
+    await expect(api.fetchBytes('/cells/1')).rejects.toThrow(ConnectionError);
+  });
+
+  it('aborts a request after 60 seconds', async () => {
+    const fetch = jest.fn<ReturnType<FetchFunction>, Parameters<FetchFunction>>(() => new Promise(() => {}));
+    const result = createTestClient(fetch)
+      .api.fetchJson('/stations')
+      .catch((error: unknown) => error);
+
+    jest.advanceTimersByTime(MINUTE_MS);
+
+    expect(await result).toBeInstanceOf(ConnectionError);
+    expect(fetch.mock.calls[0]?.[1].signal?.aborted).toBe(true);
+  });
+});
