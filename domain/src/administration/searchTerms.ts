@@ -3,12 +3,13 @@ import type { Member } from '../members';
 /** Longer words are indexed and searched by this many leading characters. */
 const MAX_TERM_LENGTH = 20;
 
-/** Lower-case words without diacritics, so that "zurcher" finds "Zürcher". */
+/** Lower-case words without diacritics, so that "zurcher" finds "Zürcher". Grouped digits, "48 213", are one word. */
 export function splitSearchWords(text: string): string[] {
   return text
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/(\d)\s(?=\d)/g, '$1')
     .split(/[\s,.'’–-]+/)
     .filter((word) => word !== '')
     .map((word) => [...word].slice(0, MAX_TERM_LENGTH).join(''));
@@ -25,6 +26,6 @@ function listPrefixes(word: string): string[] {
  */
 export function createMemberSearchTerms(member: Pick<Member, 'memberNo' | 'firstName' | 'lastName'>): string[] {
   const { firstName, lastName, memberNo } = member;
-  const words = splitSearchWords(`${firstName} ${lastName} ${memberNo} ${memberNo.replace(/^0+/, '')}`);
+  const words = [firstName, lastName, memberNo, memberNo.replace(/^0+/, '')].flatMap(splitSearchWords);
   return [...new Set(words.flatMap(listPrefixes))];
 }

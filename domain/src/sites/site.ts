@@ -18,22 +18,27 @@ export const SITE_LIMITS = {
   maxLandingCount: 10,
 } as const;
 
+const siteFieldsSchema = positionSchema.extend({
+  clubId: idSchema,
+  name: z.string().trim().min(SITE_LIMITS.minNameLength).max(SITE_LIMITS.maxNameLength),
+  type: z.enum(SITE_TYPES),
+  altitudeM: z.int().min(SITE_LIMITS.minAltitudeM).max(SITE_LIMITS.maxAltitudeM),
+  orientations: z.array(z.enum(ORIENTATIONS)),
+  description: z.string().trim().max(SITE_LIMITS.maxTextLength),
+  restrictions: z.string().trim().max(SITE_LIMITS.maxTextLength),
+  status: z.enum(SITE_STATUSES),
+  landingSiteIds: z.array(idSchema).max(SITE_LIMITS.maxLandingCount),
+});
+
+const orientationFieldsSchema = siteFieldsSchema.pick({ type: true, orientations: true });
+
 /** The fields that an editor or an import supplies. */
-export const siteInputSchema = positionSchema
-  .extend({
-    clubId: idSchema,
-    name: z.string().trim().min(SITE_LIMITS.minNameLength).max(SITE_LIMITS.maxNameLength),
-    type: z.enum(SITE_TYPES),
-    altitudeM: z.int().min(SITE_LIMITS.minAltitudeM).max(SITE_LIMITS.maxAltitudeM),
-    orientations: z.array(z.enum(ORIENTATIONS)),
-    description: z.string().trim().max(SITE_LIMITS.maxTextLength),
-    restrictions: z.string().trim().max(SITE_LIMITS.maxTextLength),
-    status: z.enum(SITE_STATUSES),
-    landingSiteIds: z.array(idSchema).max(SITE_LIMITS.maxLandingCount),
-  })
+export const siteInputSchema = siteFieldsSchema
   .refine((site) => site.type === 'landing' || site.orientations.length > 0, {
     path: ['orientations'],
     error: 'orientations must not be empty when type is takeoff',
+    // Also runs when an unrelated field is missing, so that a form shows all its errors at once.
+    when: ({ value, issues }) => issues.length === 0 || orientationFieldsSchema.safeParse(value).success,
   })
   .refine((site) => site.type === 'takeoff' || site.landingSiteIds.length === 0, {
     path: ['landingSiteIds'],

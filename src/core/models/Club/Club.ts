@@ -1,2 +1,3 @@
 export { clubsQuery, useClub, useClubs } from './clubHooks';
+export { deleteClub, saveClub } from './clubWrites';
 export { createClubRepository } from './createClubRepository';

@@ -5,15 +5,12 @@ import { createCollectionQuery } from '@/core/cache/createCollectionQuery';
 import type { Resource } from '@/core/cache/Resource';
 import { useCachedQuery } from '@/core/cache/useCachedQuery';
 import { useDerivedResource } from '@/core/cache/useDerivedResource';
+import { sortByName } from '@/utils/sortByName';
 
 export const clubsQuery = createCollectionQuery<Club>('clubs', (repositories) => repositories.clubs);
 
-function sortClubsByName(clubs: Club[]): Club[] {
-  return [...clubs].sort((first, second) => first.name.localeCompare(second.name));
-}
-
 export function useClubs(): Resource<Club[]> {
-  return useDerivedResource(useCachedQuery(clubsQuery), sortClubsByName);
+  return useDerivedResource(useCachedQuery(clubsQuery), sortByName<Club>);
 }
 
 /** The data is null for an unknown id. */

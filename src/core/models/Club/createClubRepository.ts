@@ -1,8 +1,11 @@
-import { clubSchema } from '@favonio/domain';
+import { clubSchema, type Club } from '@favonio/domain';
 import type { Firestore } from 'firebase/firestore';
 
-import { createSyncedCollectionRepository } from '@/core/cache/createSyncedCollectionRepository';
+import {
+  createWritableCollectionRepository,
+  type WritableCollection,
+} from '@/core/writes/createWritableCollectionRepository';
 
-export function createClubRepository(firestore: Firestore) {
-  return createSyncedCollectionRepository(firestore, 'clubs', clubSchema);
+export function createClubRepository(firestore: Firestore): WritableCollection<Club> {
+  return createWritableCollectionRepository(firestore, 'clubs', clubSchema);
 }

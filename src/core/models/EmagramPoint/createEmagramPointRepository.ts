@@ -1,8 +1,8 @@
 import { emagramPointSchema } from '@favonio/domain';
 import type { Firestore } from 'firebase/firestore';
 
-import { createSyncedCollectionRepository } from '@/core/cache/createSyncedCollectionRepository';
+import { createWritableCollectionRepository } from '@/core/writes/createWritableCollectionRepository';
 
 export function createEmagramPointRepository(firestore: Firestore) {
-  return createSyncedCollectionRepository(firestore, 'emagramPoints', emagramPointSchema);
+  return createWritableCollectionRepository(firestore, 'emagramPoints', emagramPointSchema);
 }

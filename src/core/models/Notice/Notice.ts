@@ -1,2 +1,3 @@
 export { createNoticeRepository } from './createNoticeRepository';
-export { noticesQuery, useActiveNotices } from './noticeHooks';
+export { noticesQuery, useActiveNotices, useSiteNotices } from './noticeHooks';
+export { deleteNotice, saveNotice } from './noticeWrites';

@@ -1,8 +1,8 @@
 import { noticeSchema } from '@favonio/domain';
 import type { Firestore } from 'firebase/firestore';
 
-import { createSyncedCollectionRepository } from '@/core/cache/createSyncedCollectionRepository';
+import { createWritableCollectionRepository } from '@/core/writes/createWritableCollectionRepository';
 
 export function createNoticeRepository(firestore: Firestore) {
-  return createSyncedCollectionRepository(firestore, 'notices', noticeSchema);
+  return createWritableCollectionRepository(firestore, 'notices', noticeSchema);
 }

@@ -22,3 +22,12 @@ export function useActiveNotices(date: IsoDate): Resource<Map<string, Notice[]>>
   );
   return useDerivedResource(useCachedQuery(noticesQuery), groupActiveNotices);
 }
+
+/** All notices of one site, including past and upcoming ones. */
+export function useSiteNotices(siteId: string): Resource<Notice[]> {
+  const selectSiteNotices = useCallback(
+    (notices: Notice[]) => notices.filter((notice) => notice.siteId === siteId),
+    [siteId],
+  );
+  return useDerivedResource(useCachedQuery(noticesQuery), selectSiteNotices);
+}

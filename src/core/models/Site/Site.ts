@@ -1,2 +1,4 @@
 export { createSiteRepository } from './createSiteRepository';
-export { sitesQuery, useSite, useSites } from './siteHooks';
+export { saveSite, type SiteDraft } from './saveSite';
+export { SiteConflictError } from './SiteConflictError';
+export { sitesQuery, useRetiredSites, useSite, useSites } from './siteHooks';

@@ -23,3 +23,12 @@ export function useSite(siteId: string): Resource<Site | null> {
   const findSite = useCallback((sites: Site[]) => sites.find((site) => site.id === siteId) ?? null, [siteId]);
   return useDerivedResource(useCachedQuery(sitesQuery), findSite);
 }
+
+function selectRetiredSites(sites: Site[]): Site[] {
+  return sites.filter((site) => site.status === 'retired').sort((first, second) => second.updatedAt - first.updatedAt);
+}
+
+/** The most recently retired site is first. */
+export function useRetiredSites(): Resource<Site[]> {
+  return useDerivedResource(useCachedQuery(sitesQuery), selectRetiredSites);
+}

@@ -1,2 +1,3 @@
 export { createStationPairRepository } from './createStationPairRepository';
+export { deleteStationPair, saveStationPair, saveStationPairOrder } from './stationPairWrites';
 export { stationPairsQuery, useStationPairs } from './useStationPairs';

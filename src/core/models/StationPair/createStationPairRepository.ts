@@ -1,8 +1,22 @@
-import { stationPairSchema } from '@favonio/domain';
-import type { Firestore } from 'firebase/firestore';
+import { stationPairSchema, type StationPair } from '@favonio/domain';
+import { doc, serverTimestamp, writeBatch, type Firestore } from 'firebase/firestore';
 
-import { createSyncedCollectionRepository } from '@/core/cache/createSyncedCollectionRepository';
+import { runMemberRequest } from '@/core/services/memberRequests';
+import { createWritableCollectionRepository } from '@/core/writes/createWritableCollectionRepository';
+
+const COLLECTION_NAME = 'stationPairs';
 
 export function createStationPairRepository(firestore: Firestore) {
-  return createSyncedCollectionRepository(firestore, 'stationPairs', stationPairSchema);
+  return {
+    ...createWritableCollectionRepository(firestore, COLLECTION_NAME, stationPairSchema),
+
+    /** Writes all indexes atomically, and no other field. */
+    updateSortIndexes(pairs: StationPair[]): Promise<void> {
+      const batch = writeBatch(firestore);
+      for (const { id, sortIndex } of pairs) {
+        batch.update(doc(firestore, COLLECTION_NAME, id), { sortIndex, updatedAt: serverTimestamp() });
+      }
+      return runMemberRequest(() => batch.commit());
+    },
+  };
 }

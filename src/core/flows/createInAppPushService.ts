@@ -1,0 +1,66 @@
+import { getZurichDate, isNoticeActive, type Notice, type Site } from '@favonio/domain';
+
+import { createListenerSet } from '@/utils/createListenerSet';
+
+import type { CachedQuery } from '../cache/CachedQuery';
+import type { OfflineCache } from '../cache/createOfflineCache';
+import { getFavouriteSiteIds } from '../models/Favourite/Favourite';
+import { noticesQuery } from '../models/Notice/Notice';
+import { sitesQuery } from '../models/Site/Site';
+import type { AppServices } from '../services/AppServices';
+import type { PushMessage, PushService } from '../services/PushService';
+
+/** Calls `listener` for each entity that enters the selection. The stored copy, or else the first sync, is the baseline. */
+function subscribeToAdditions<Entity extends { id: string }>(
+  cache: OfflineCache,
+  query: CachedQuery<Entity[]>,
+  selectEntities: (entities: Entity[]) => Entity[],
+  listener: (entity: Entity) => void,
+): void {
+  const storedEntry = cache.getEntry(query);
+  let previousSelection = storedEntry && selectEntities(storedEntry.value);
+
+  cache.subscribeToEntry(query, (entry) => {
+    const selection = selectEntities(entry.value);
+    const knownIds = new Set((previousSelection ?? selection).map(({ id }) => id));
+    previousSelection = selection;
+    selection.filter(({ id }) => !knownIds.has(id)).forEach((entity) => listener(entity));
+  });
+}
+
+function selectClosedSites(sites: Site[]): Site[] {
+  return sites.filter(({ status }) => status === 'closed' || status === 'retired');
+}
+
+/** Derives messages from the synced sites and notices, so it delivers only while the app runs. */
+export function createInAppPushService({ cache, clock }: Pick<AppServices, 'cache' | 'clock'>): PushService {
+  const messages = createListenerSet<PushMessage>();
+  let isRegistered = false;
+
+  function selectActiveNotices(notices: Notice[]): Notice[] {
+    const today = getZurichDate(clock.getNowMs());
+    return notices.filter((notice) => isNoticeActive(notice, today));
+  }
+
+  function deliverIfFavourite(type: PushMessage['type'], siteId: string): void {
+    const site = cache.getEntry(sitesQuery)?.value.find(({ id }) => id === siteId);
+    if (site && getFavouriteSiteIds(cache).includes(siteId)) {
+      messages.notifyListeners({ type, siteId, siteName: site.name });
+    }
+  }
+
+  return {
+    onMessage: messages.addListener,
+
+    async register() {
+      if (isRegistered) {
+        return;
+      }
+      isRegistered = true;
+      subscribeToAdditions(cache, sitesQuery, selectClosedSites, (site) => deliverIfFavourite('siteClosed', site.id));
+      subscribeToAdditions(cache, noticesQuery, selectActiveNotices, (notice) =>
+        deliverIfFavourite('noticeAdded', notice.siteId),
+      );
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { Club } from '@favonio/domain';
+
+export function getClubSearchText({ name, region }: Club): string {
+  return `${name} ${region}`;
+}
