@@ -34,5 +34,5 @@ export function formatDistance(distanceM: number): string {
 /** "0.4 MB" or "14 MB". */
 export function formatMegabytes(sizeBytes: number): string {
   const megabytes = sizeBytes / 1_000_000;
-  return `${formatNumber(megabytes, megabytes < 9.95 ? 1 : 0)} MB`;
+  return `${formatNumber(megabytes, megabytes < 9.95 ? 1 : 0)}\u00a0MB`;
 }

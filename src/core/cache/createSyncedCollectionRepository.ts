@@ -1,6 +1,6 @@
+import { FirebaseError } from 'firebase/app';
 import {
   collection,
-  FirestoreError,
   getDocsFromServer,
   onSnapshot,
   orderBy,
@@ -31,7 +31,7 @@ export async function runFirestoreRequest<Result>(sendRequest: () => Promise<Res
   try {
     return await runWithTimeout(sendRequest);
   } catch (error) {
-    if (error instanceof FirestoreError && error.code === 'unavailable') {
+    if (error instanceof FirebaseError && error.code === 'unavailable') {
       throw new ConnectionError('Firestore is unavailable', { cause: error });
     }
     throw error;

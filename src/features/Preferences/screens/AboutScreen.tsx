@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { radius } from '@/constants/layout';
+import { getAppVersion } from '@/core/config/getAppVersion';
 import { BrandPanel } from '@/features/Membership/components/BrandPanel';
 
 import { CreditsCard } from '../components/CreditsCard';
@@ -23,7 +23,7 @@ export function AboutScreen() {
       <View style={styles.banner}>
         <BrandPanel
           title={t('tagline')}
-          badge={<Badge tone="positive" label={t('version', { version: Constants.expoConfig?.version })} />}
+          badge={<Badge tone="positive" label={t('version', { version: getAppVersion() })} />}
         />
       </View>
       <Callout tone="warning" icon="alert-triangle" title={t('official.title')} message={t('official.message')} />
