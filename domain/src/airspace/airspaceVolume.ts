@@ -70,15 +70,28 @@ export function findAirspaceVolumes(index: AirspaceIndex, { position, date, ...r
     );
 }
 
-/** `volumes` must be sorted by floor. Among equal floors a permanent zone is preferred, since it always applies. */
-export function findLowestRestriction(volumes: AirspaceVolume[]): AirspaceVolume | null {
+/** The restricted volumes that share the lowest floor. */
+export interface LowestRestriction {
+  /** The first of these volumes. */
+  volume: AirspaceVolume;
+  names: string[];
+  /** True if each of them is activated by HX, the DABS or military hours. */
+  isConditional: boolean;
+}
+
+/** `volumes` must be sorted by floor. */
+export function findLowestRestriction(volumes: AirspaceVolume[]): LowestRestriction | null {
   const restrictions = volumes.filter((volume) => !volume.airspace.isInformational && !volume.isBelowTerrain);
   const lowest = restrictions[0];
   if (!lowest) {
     return null;
   }
-  const equallyLow = restrictions.filter(
-    (volume) => volume.startsAtGround || volume.floor.altitudeM === lowest.floor.altitudeM,
-  );
-  return equallyLow.find((volume) => volume.airspace.activations.length === 0) ?? lowest;
+  const airspaces = restrictions
+    .filter((volume) => volume.startsAtGround || volume.floor.altitudeM === lowest.floor.altitudeM)
+    .map((volume) => volume.airspace);
+  return {
+    volume: lowest,
+    names: [...new Set(airspaces.map((airspace) => airspace.name))],
+    isConditional: airspaces.every((airspace) => airspace.activations.length > 0),
+  };
 }

@@ -30,7 +30,7 @@ export type Obstacle = z.infer<typeof obstacleSchema>;
 export type ObstacleType = Obstacle['type'];
 
 export type ObstacleIndex = SpatialIndex<Obstacle>;
-export type NearbyObstacle = Obstacle & Proximity;
+export type NearbyObstacle = Obstacle & Proximity & { id: string };
 
 export function createObstacleIndex(obstacles: Obstacle[]): ObstacleIndex {
   return createSpatialIndex(obstacles, (obstacle) => obstacle.path);
@@ -40,7 +40,7 @@ function selectHigher(firstM: number | null, secondM: number | null): number | n
   return firstM === null || secondM === null ? (firstM ?? secondM) : Math.max(firstM, secondM);
 }
 
-/** One entry per structure, nearest first, with the greatest heights among its parts within HAZARD_RADIUS_M. */
+/** One entry per structure and type, nearest first, with the greatest heights of its parts within HAZARD_RADIUS_M. */
 export function findObstaclesNear(indexes: ObstacleIndex[], position: Position): NearbyObstacle[] {
   const bounds = createBoundsAround(position, HAZARD_RADIUS_M);
   const parts = indexes
@@ -49,9 +49,11 @@ export function findObstaclesNear(indexes: ObstacleIndex[], position: Position):
 
   const structuresById = new Map<string, NearbyObstacle>();
   for (const part of selectNearbyHazards(parts)) {
-    const structure = structuresById.get(part.structureId) ?? part;
-    structuresById.set(part.structureId, {
+    const id = `${part.structureId}/${part.type}`;
+    const structure = structuresById.get(id) ?? part;
+    structuresById.set(id, {
       ...structure,
+      id,
       heightAboveGroundM: selectHigher(structure.heightAboveGroundM, part.heightAboveGroundM),
       topAltitudeM: selectHigher(structure.topAltitudeM, part.topAltitudeM),
     });

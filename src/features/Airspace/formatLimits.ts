@@ -7,7 +7,7 @@ import {
 } from '@favonio/domain';
 
 const NO_BREAK_SPACE = '\u00A0';
-const SUFFIX_BY_DATUM = { AMSL: '', AGL: ' AGL', FL: ' STD' };
+const SUFFIX_BY_DATUM = { AMSL: '', AGL: `${NO_BREAK_SPACE}AGL`, FL: `${NO_BREAK_SPACE}STD` };
 
 /** The charts' abbreviation for the ground, in every language. */
 const GROUND_ABBREVIATION = 'GND';

@@ -80,9 +80,9 @@ function selectLowestFloor({ volumes, terrainHeightM }: PointAirspace): LowestAi
     return null;
   }
   return {
-    name: lowest.airspace.name,
-    altitudeM: Math.max(lowest.floor.altitudeM, terrainHeightM ?? 0),
-    isConditional: lowest.airspace.activations.length > 0,
+    name: lowest.volume.airspace.name,
+    altitudeM: Math.max(lowest.volume.floor.altitudeM, terrainHeightM ?? 0),
+    isConditional: lowest.isConditional,
   };
 }
 

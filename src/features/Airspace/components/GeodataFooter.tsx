@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CreditLink } from '@/components/CreditLink';
-import { Row } from '@/components/Row';
+import { spacing } from '@/constants/layout';
 import type { Resource } from '@/core/cache/Resource';
 import { useCachedQuery } from '@/core/cache/useCachedQuery';
 import type { PointAirspace } from '@/core/models/Airspace/Airspace';
@@ -38,15 +38,15 @@ export function GeodataFooter({ airspace: { data, syncedAtMs }, hazardCredits }:
           {t('footer.syncTime', { time: formatPastTime(syncedAtMs, today) })}
         </AppText>
       )}
-      <Row gap="lg" justify="center" isWrapping style={styles.credits}>
+      <View style={styles.credits}>
         {distinctCredits.map((credit) => (
           <CreditLink key={credit.text} credit={credit} />
         ))}
-      </Row>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  credits: { rowGap: 0 },
+  credits: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.lg },
 });

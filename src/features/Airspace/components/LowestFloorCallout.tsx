@@ -1,4 +1,4 @@
-import { findLowestRestriction, type AirspaceVolume } from '@favonio/domain';
+import { findLowestRestriction, type LowestRestriction } from '@favonio/domain';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
@@ -10,11 +10,11 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { formatApproximateAltitude, formatLevel } from '../formatLimits';
 
 /** `emphasis` is the part of `sentence` that is printed in the black weight. */
-function describeLowestFloor(t: TFunction<'airspace'>, volume: AirspaceVolume) {
+function describeLowestFloor(t: TFunction<'airspace'>, { volume, names }: LowestRestriction) {
   const { airspace, floor, floorAboveGroundM: heightM } = volume;
-  const { name } = airspace;
+  const name = names.join(', ');
   if (volume.startsAtGround) {
-    return { sentence: t('lowest.atGround', { name }), emphasis: name };
+    return { sentence: t('lowest.atGround', { name, count: names.length }), emphasis: name };
   }
   const altitude = floor.isKnown ? formatApproximateAltitude(floor.altitudeM) : formatLevel(airspace.floor);
   const sentence =
@@ -44,7 +44,7 @@ export function LowestFloorCallout({ pointAirspace: { volumes, manifest } }: { p
           {emphasis}
         </AppText>
         {sentence.slice(emphasisIndex + emphasis.length)}
-        {lowest.airspace.activations.length > 0 && ` ${t('lowest.treatAsActive')}`}
+        {lowest.isConditional && ` ${t('lowest.treatAsActive', { count: lowest.names.length })}`}
       </AppText>
     </Callout>
   );

@@ -2,7 +2,7 @@ import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import type { MapLayer, MapOverlay, MapSource } from '@/components/map/MapOverlay';
 
-import { ZONE_LABEL_HALO, ZONE_LABEL_LAYOUT, ZONE_OUTLINE_WIDTH } from './zoneStyle';
+import { IS_LABEL_POINT, ZONE_LABEL_HALO, ZONE_LABEL_LAYOUT, ZONE_OUTLINE_WIDTH } from './zoneStyle';
 
 const INNER_BAND_WIDTH = 4.5;
 const MIN_LABEL_ZOOM = 9;
@@ -11,15 +11,23 @@ const COLOR: ExpressionSpecification = ['get', 'color'];
 const STARTS_AT_GROUND: ExpressionSpecification = ['==', ['get', 'startsAtGround'], true];
 const IS_CONDITIONAL: ExpressionSpecification = ['==', ['get', 'isConditional'], true];
 
+/** From here on, the centre of a zone is often outside the viewport. */
+const IS_CLOSE_ZOOM: ExpressionSpecification = ['>=', ['zoom'], 11];
+
+/** Fades in above the zoom that shows the whole country, where hundreds of outlines would hide the map. */
+function createZoomOpacity(opacity: number): ExpressionSpecification {
+  return ['interpolate', ['linear'], ['zoom'], 6.5, 0, 7.5, opacity];
+}
+
 function createShapeLayers(isVisible: ExpressionSpecification): MapLayer[] {
-  const outlinePaint = { 'line-color': COLOR, 'line-width': ZONE_OUTLINE_WIDTH };
+  const outlinePaint = { 'line-color': COLOR, 'line-width': ZONE_OUTLINE_WIDTH, 'line-opacity': createZoomOpacity(1) };
   return [
     {
       id: 'airspace-fill',
       type: 'fill',
       slot: 'areas',
       filter: ['all', isVisible, STARTS_AT_GROUND],
-      paint: { 'fill-color': COLOR, 'fill-opacity': 0.1 },
+      paint: { 'fill-color': COLOR, 'fill-opacity': createZoomOpacity(0.1) },
     },
     {
       id: 'airspace-inner-band',
@@ -28,7 +36,7 @@ function createShapeLayers(isVisible: ExpressionSpecification): MapLayer[] {
       filter: isVisible,
       paint: {
         'line-color': COLOR,
-        'line-opacity': 0.11,
+        'line-opacity': createZoomOpacity(0.11),
         'line-width': INNER_BAND_WIDTH,
         'line-offset': INNER_BAND_WIDTH / 2,
       },
@@ -59,7 +67,7 @@ function createLabelLayers(isVisible: ExpressionSpecification): MapLayer[] {
     {
       ...sharedProperties,
       id: 'airspace-outline-label',
-      filter: ['all', isVisible, ['!', STARTS_AT_GROUND]],
+      filter: ['all', isVisible, ['!', IS_LABEL_POINT], ['any', ['!', STARTS_AT_GROUND], IS_CLOSE_ZOOM]],
       layout: {
         ...ZONE_LABEL_LAYOUT,
         'text-field': ['concat', ['get', 'name'], ' · ', ['get', 'limits']],
@@ -71,7 +79,7 @@ function createLabelLayers(isVisible: ExpressionSpecification): MapLayer[] {
     {
       ...sharedProperties,
       id: 'airspace-centre-label',
-      filter: ['all', isVisible, STARTS_AT_GROUND],
+      filter: ['all', isVisible, STARTS_AT_GROUND, IS_LABEL_POINT],
       layout: ZONE_LABEL_LAYOUT,
     },
   ];

@@ -2,7 +2,7 @@ import protectedAreaHatch from '@/assets/map/protectedAreaHatch.png';
 import type { MapLayer, MapOverlay, MapSource } from '@/components/map/MapOverlay';
 import { airspaceColors } from '@/constants/airspaceColors';
 
-import { ZONE_LABEL_HALO, ZONE_LABEL_LAYOUT, ZONE_OUTLINE_WIDTH } from './zoneStyle';
+import { IS_LABEL_POINT, ZONE_LABEL_HALO, ZONE_LABEL_LAYOUT, ZONE_OUTLINE_WIDTH } from './zoneStyle';
 
 const IMAGES = { protectedAreaHatch };
 
@@ -18,7 +18,8 @@ const LAYERS: MapLayer[] = [
     id: 'wildlifeZones-label',
     type: 'symbol',
     slot: 'labels',
-    minzoom: 11,
+    minzoom: 12.5,
+    filter: IS_LABEL_POINT,
     layout: ZONE_LABEL_LAYOUT,
     paint: { ...ZONE_LABEL_HALO, 'text-color': airspaceColors.protectedArea },
   },

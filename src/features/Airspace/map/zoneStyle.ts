@@ -1,9 +1,11 @@
 import { MAP_FONTS } from '@favonio/domain';
-import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { ExpressionSpecification, SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import { palette } from '@/constants/colors';
 
 export const ZONE_OUTLINE_WIDTH = 1.3;
+
+export const IS_LABEL_POINT: ExpressionSpecification = ['==', ['geometry-type'], 'Point'];
 
 /** The name above the limits, at the centre of a zone. */
 export const ZONE_LABEL_LAYOUT: SymbolLayerSpecification['layout'] = {

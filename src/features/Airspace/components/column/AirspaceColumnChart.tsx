@@ -33,7 +33,7 @@ export function AirspaceColumnChart({ column, terrainHeightM, numberedVolumes }:
     fontScale,
     minBlockHeights,
   });
-  const lowest = findLowestRestriction(blocks.map((block) => block.volume));
+  const lowest = findLowestRestriction(blocks.map((block) => block.volume))?.volume;
 
   function getBandFrame(firstBandIndex: number, endBandIndex: number) {
     return {

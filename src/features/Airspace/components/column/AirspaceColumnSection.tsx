@@ -17,7 +17,10 @@ export function AirspaceColumnSection({ pointAirspace }: { pointAirspace: PointA
   const { fontScale } = useWindowDimensions();
   const { volumes, terrainHeightM, measuredQnhHpa } = pointAirspace;
   const column = createAirspaceColumn(volumes);
-  const numberedVolumes = column.blocks.filter((block) => isNarrowBlock(block, fontScale)).map((block) => block.volume);
+  const numberedVolumes = column.blocks
+    .filter((block) => isNarrowBlock(block, fontScale))
+    .map((block) => block.volume)
+    .reverse();
   const volumesBelowTerrain = volumes.filter((volume) => volume.isBelowTerrain);
 
   return (

@@ -27,10 +27,11 @@ export function VolumeBlock({ block, bottom, height, legendNumber, onMinHeightCh
   const frame: ViewStyle = {
     bottom,
     height,
-    left: `${(100 * laneIndex) / laneCount}%`,
+    // Lanes count from the right, so that the higher floors stand next to their axis labels.
+    right: `${(100 * laneIndex) / laneCount}%`,
     width: `${100 / laneCount}%`,
-    paddingLeft: laneIndex > 0 ? BLOCK_GAP : 0,
-    paddingRight: laneIndex < laneCount - 1 ? BLOCK_GAP : 0,
+    paddingRight: laneIndex > 0 ? BLOCK_GAP : 0,
+    paddingLeft: laneIndex < laneCount - 1 ? BLOCK_GAP : 0,
   };
 
   return (

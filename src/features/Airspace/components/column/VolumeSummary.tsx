@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Row } from '@/components/Row';
+import { spacing } from '@/constants/layout';
 
 import { describeVolume } from './describeVolume';
 
@@ -22,14 +23,14 @@ export function VolumeSummary({ volume }: { volume: AirspaceVolume }) {
           <Badge key={badge} label={badge} tone="inverse" />
         ))}
       </Row>
-      <Row isWrapping style={styles.typeAndLimits}>
+      <View style={styles.typeAndLimits}>
         <AppText variant="caption" style={styles.shrinking}>
           {typeLabel}
         </AppText>
         <AppText variant="caption" weight="bold" style={styles.shrinking}>
           {limits}
         </AppText>
-      </Row>
+      </View>
       {notes.map((note) => (
         <AppText key={note} variant="caption" style={styles.note}>
           {note}
@@ -42,7 +43,7 @@ export function VolumeSummary({ volume }: { volume: AirspaceVolume }) {
 const styles = StyleSheet.create({
   // In a narrow block the badges move above the name.
   heading: { flexWrap: 'wrap-reverse' },
-  typeAndLimits: { rowGap: 0 },
+  typeAndLimits: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   shrinking: { flexShrink: 1 },
   // textSecondary has less than 4.5:1 contrast on some of the tinted blocks.
   note: { opacity: 0.75 },

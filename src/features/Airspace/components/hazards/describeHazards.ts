@@ -27,7 +27,7 @@ function describeObstacle(t: TFunction<'airspace'>, obstacle: NearbyObstacle): H
   const { heightAboveGroundM: heightM, topAltitudeM: altitudeM } = obstacle;
   const height = heightM === null ? t('hazards.unknownHeight') : t('hazards.height', { heightM });
   return {
-    id: obstacle.structureId,
+    id: obstacle.id,
     symbolKind: LINE_OBSTACLE_TYPES.includes(obstacle.type) ? 'cable' : 'mast',
     title: t(`obstacleType.${obstacle.type}`),
     details: altitudeM === null ? [height] : [height, t('hazards.top', { altitudeM })],

@@ -1,0 +1,140 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { flushUpdates } from '@tests/support/app/advanceTime';
+import { createGeodataServices, renderAirspaceSheet } from '@tests/support/app/renderAirspaceSheet';
+import { createTestAirspace, createTestFlightLevel, createTestLimit } from '@tests/support/fixtures/createTestAirspace';
+import { createTestStation, setBackendStations } from '@tests/support/fixtures/createTestStation';
+import { setGeodata, setZones } from '@tests/support/fixtures/setGeodata';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
+
+const CONTROL_ZONE = createTestAirspace({ activations: ['hx'], callsign: 'Test Tower', frequency: '121.025' });
+const CONTROL_AREA = createTestAirspace({
+  name: 'CTA Test',
+  icaoClass: 'C',
+  floor: createTestFlightLevel(100, 3050),
+  ceiling: createTestFlightLevel(195, 5950),
+});
+
+describe('AirspaceSheet', () => {
+  it('lists a control zone with its published limits, approximate metres and activation', async () => {
+    await renderAirspaceSheet(createGeodataServices({ airspaces: [CONTROL_ZONE] }));
+
+    expect(screen.getByRole('listitem')).toHaveAccessibleName(
+      'CTR Test, Class D, Ground – 1500 m (5000 ft), Ceiling ≈ 1530 m, HX, Active unless checked',
+    );
+    expect(screen.getByText('CTR Test starts at the ground here. Treat it as active.')).toBeOnTheScreen();
+  });
+
+  it('shows the callsign and frequency', async () => {
+    await renderAirspaceSheet(createGeodataServices({ airspaces: [CONTROL_ZONE] }));
+
+    expect(screen.getByText('Test Tower · 121.025')).toBeOnTheScreen();
+  });
+
+  it('converts a flight level with the nearest current QNH', async () => {
+    const services = createGeodataServices({ airspaces: [CONTROL_AREA] });
+    setBackendStations(services.backend, [createTestStation({ reading: { qnhHpa: 995 } })]);
+
+    await renderAirspaceSheet(services);
+
+    expect(screen.getByText('The lowest floor is ≈ 2890 m, 2090 m above the ground: CTA Test.')).toBeOnTheScreen();
+    expect(screen.getByText(/at QNH 995/)).toBeOnTheScreen();
+  });
+
+  it('states the assumed pressure without a current QNH', async () => {
+    await renderAirspaceSheet(createGeodataServices({ airspaces: [CONTROL_AREA] }));
+
+    expect(screen.getByText(/flight levels assume 1013 hPa/)).toBeOnTheScreen();
+  });
+
+  it('omits the metres of a floor above the ground without a terrain height', async () => {
+    const services = createGeodataServices({
+      airspaces: [{ ...CONTROL_AREA, floor: createTestLimit(300, 'm', 'AGL') }],
+    });
+    services.backend.setStatus(/^\/terrain/, 503);
+
+    await renderAirspaceSheet(services);
+
+    expect(screen.getByText('The lowest floor is 300 m AGL: CTA Test.')).toBeOnTheScreen();
+    expect(screen.getByText(/terrain height is not available/)).toBeOnTheScreen();
+  });
+
+  it('lists each of five overlapping volumes once', async () => {
+    const airspaces = ['A', 'B', 'C', 'D', 'E'].map((name) => createTestAirspace({ name }));
+
+    await renderAirspaceSheet(createGeodataServices({ airspaces }));
+
+    expect(screen.getAllByRole('listitem')).toHaveLength(5);
+  });
+
+  it.each([
+    ['Airfield', /Aerodrome zone/],
+    ['UAS', /Restricted area/],
+  ])('lists a zone of type %s that has no class', async (type, expectedName) => {
+    await renderAirspaceSheet(createGeodataServices({ airspaces: [createTestAirspace({ type, icaoClass: null })] }));
+
+    expect(screen.getByRole('listitem')).toHaveAccessibleName(expectedName);
+  });
+
+  it('lists a zone that ends below the terrain, and says so', async () => {
+    await renderAirspaceSheet(createGeodataServices({ airspaces: [CONTROL_ZONE], terrainHeightM: 2400 }));
+
+    expect(screen.getByRole('listitem')).toHaveAccessibleName(/Ends below the ground at this point/);
+  });
+
+  it('names the date of the data in an empty result', async () => {
+    await renderAirspaceSheet(createGeodataServices());
+
+    expect(screen.getByText(/The data of 16 Apr 2027 lists no restricted airspace/)).toBeOnTheScreen();
+  });
+
+  it('reports no empty result outside the coverage', async () => {
+    await renderAirspaceSheet(createGeodataServices(), { lat: 45.9, lon: 6.13 });
+
+    expect(screen.getByText(/This point is outside Switzerland/)).toBeOnTheScreen();
+    expect(screen.queryByText(/lists no/)).toBeNull();
+  });
+
+  it.each([
+    [{ retrievedAtMs: Date.parse('2027-04-12T04:30Z') }, /from 12 Apr 2027 and can be out of date/],
+    [{ skippedCount: 2 }, /2 zones in the source could not be read/],
+  ])('warns about a manifest with %j', async (manifest, expectedWarning) => {
+    const services = createGeodataServices();
+    setZones(services.backend, 'airspaces', [CONTROL_ZONE], manifest);
+
+    await renderAirspaceSheet(services);
+
+    expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
+  });
+
+  it('shows a skeleton while the airspace loads', async () => {
+    const services = createGeodataServices();
+    services.backend.setPending('/airspaces');
+
+    await renderAirspaceSheet(services);
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+
+  it('loads the airspace on retry after an error', async () => {
+    const services = createGeodataServices();
+    services.backend.setStatus('/airspaces', 503);
+    await renderAirspaceSheet(services);
+    setGeodata(services.backend, { airspaces: [CONTROL_ZONE] });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    await flushUpdates();
+
+    expect(screen.getByRole('listitem', { name: /CTR Test/ })).toBeOnTheScreen();
+  });
+
+  it("opens today's DABS", async () => {
+    await renderAirspaceSheet(createGeodataServices());
+
+    fireEvent.press(screen.getByRole('button', { name: 'Open today’s DABS' }));
+
+    expect(openBrowserAsync).toHaveBeenCalledWith('https://www.skybriefing.com/o/dabs?today');
+  });
+});
