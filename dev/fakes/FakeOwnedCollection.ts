@@ -7,8 +7,6 @@ export class FakeOwnedCollection<
 > implements OwnedCollection<Entity> {
   /** The number of saves and deletions that were applied. */
   writeCount = 0;
-  /** While set, each write rejects with it. */
-  writeError: Error | null = null;
   private readonly entitiesById = new Map<string, Entity>();
 
   constructor(private readonly network: FakeNetworkService) {}
@@ -40,9 +38,6 @@ export class FakeOwnedCollection<
 
   private acceptWrite(): void {
     this.network.throwIfOffline();
-    if (this.writeError) {
-      throw this.writeError;
-    }
     this.writeCount += 1;
   }
 }

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { useMemberSession } from '@/features/Membership/hooks/useMemberSession';
 
+import { flushUpdates } from './advanceTime';
 import { restartTestServices, type TestServices } from './createTestServices';
 import { renderWithServices } from './renderWithServices';
 
@@ -20,4 +21,9 @@ export function renderWithSession(element: ReactElement, services: TestServices)
 export async function restartWithSession(element: ReactElement, services: TestServices): Promise<void> {
   screen.unmount();
   await renderWithSession(element, await restartTestServices(services));
+}
+
+export async function setOnline(services: TestServices, isOnline: boolean): Promise<void> {
+  act(() => services.network.setOnline(isOnline));
+  await flushUpdates();
 }

@@ -15,7 +15,7 @@ import { useQueuedMutations } from '@/core/models/Mutation/Mutation';
 import { useSubmitMutation } from '@/features/Membership/hooks/useSubmitMutation';
 import { useFormatters } from '@/hooks/useFormatters';
 
-const CATEGORY_ICONS = { bug: 'alert-triangle', idea: 'zap', data: 'database' } as const;
+import { feedbackCategoryIcons } from '../feedbackCategoryIcons';
 
 const STATUS_BADGES = {
   pending: { tone: 'neutral', icon: 'clock' },
@@ -50,7 +50,7 @@ export function SentFeedbackCard({ feedback }: { feedback: Feedback }) {
 
   return (
     <Card>
-      <SectionHeader icon={CATEGORY_ICONS[feedback.category]} title={t(`category.${feedback.category}`)} />
+      <SectionHeader icon={feedbackCategoryIcons[feedback.category]} title={t(`category.${feedback.category}`)} />
       <AppText selectable>{feedback.text}</AppText>
       <Row>
         <Row isWrapping style={styles.metadata}>

@@ -7,12 +7,9 @@ import { IconDisc } from '@/components/IconDisc';
 import { Row } from '@/components/Row';
 
 import { useClubsByIds } from '../hooks/useClubsByIds';
+import { formatFullName, getInitials } from '../memberNames';
 
 const ROLES_BY_RANK = ['admin', 'editor'] as const;
-
-function getInitials({ firstName, lastName }: Member): string {
-  return [firstName, lastName].map((name) => Array.from(name)[0]?.toUpperCase()).join('');
-}
 
 export function MemberHeader({ member }: { member: Member }) {
   const { t } = useTranslation('membership');
@@ -27,7 +24,7 @@ export function MemberHeader({ member }: { member: Member }) {
       </IconDisc>
       <View style={styles.texts}>
         <AppText role="heading" variant="titleMedium">
-          {`${member.firstName} ${member.lastName}`}
+          {formatFullName(member)}
         </AppText>
         <AppText variant="bodySmall" color="textSecondary">
           {[mainClub?.name, t(`roles.${highestRole}`)].filter(Boolean).join(' · ')}

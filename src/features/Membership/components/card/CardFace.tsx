@@ -10,6 +10,7 @@ import { spacing } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 
+import { formatFullName } from '../../memberNames';
 import { BrandPanel } from '../BrandPanel';
 import { MembershipBadge } from '../MembershipBadge';
 
@@ -50,11 +51,7 @@ export function CardFace({ member, membership }: CardFaceProps) {
   return (
     <>
       {!isValid && <NotValidBanner />}
-      <BrandPanel
-        title={`${member.firstName} ${member.lastName}`}
-        isMuted={!isValid}
-        badge={<MembershipBadge membership={membership} />}
-      >
+      <BrandPanel title={formatFullName(member)} isMuted={!isValid} badge={<MembershipBadge membership={membership} />}>
         <Row gap="xxl" isWrapping>
           <CardField label={t('fields.memberNo')} value={formatMemberNo(member.memberNo)} />
           <CardField
