@@ -1,5 +1,6 @@
 import type { Map } from 'maplibre-gl';
 import { useEffect, useRef, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import type { MapOverlay } from '@/components/map/MapOverlay';
 
@@ -9,10 +10,11 @@ import { syncOverlays } from './syncOverlays';
 /** Mounts the overlays once their images have loaded. Returns true while the map holds exactly these overlays. */
 export function usePreviewOverlays(loadedMap: Map | null, overlays: MapOverlay[]): boolean {
   const mountedOverlaysRef = useRef<MapOverlay[]>([]);
-  const [mountedOverlays, setMountedOverlays] = useState<MapOverlay[] | null>(null);
+  const [mountedOverlays, setMountedOverlays] = useState<MapOverlay[]>([]);
+  const areMounted = shallow(mountedOverlays, overlays);
 
   useEffect(() => {
-    if (loadedMap === null) {
+    if (loadedMap === null || areMounted) {
       return undefined;
     }
     let isCurrent = true;
@@ -26,7 +28,7 @@ export function usePreviewOverlays(loadedMap: Map | null, overlays: MapOverlay[]
     return () => {
       isCurrent = false;
     };
-  }, [loadedMap, overlays]);
+  }, [loadedMap, overlays, areMounted]);
 
-  return mountedOverlays === overlays;
+  return areMounted;
 }

@@ -1,12 +1,9 @@
 import { creditSchema, DAY_MS, TILE_LAYERS } from '@favonio/domain';
-import { View } from 'react-native';
 
-import { radius, spacing } from '@/constants/layout';
 import { createApiQuery } from '@/core/cache/createApiQuery';
 import { useCachedQuery } from '@/core/cache/useCachedQuery';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
 
-import { AppText } from '../AppText';
+import { MapCaption } from './MapCaption';
 
 const mapCreditQuery = createApiQuery({
   path: '/map-credit',
@@ -15,27 +12,8 @@ const mapCreditQuery = createApiQuery({
   refreshIntervalMs: DAY_MS,
 });
 
-/** Credits the base map, followed by the sources of the layers above it. The parent positions it. */
+/** Credits the base map, followed by the sources of the layers above it. */
 export function MapAttribution({ additionalCredits = [] }: { additionalCredits?: string[] }) {
-  const styles = useStyles();
   const baseMapCredit = useCachedQuery(mapCreditQuery).data ?? TILE_LAYERS.nationalMap.credit;
-  return (
-    <View style={styles.pill}>
-      <AppText variant="axisLabel" weight="regular" maxFontSizeMultiplier={1.2}>
-        {[baseMapCredit.text, ...additionalCredits].join(' · ')}
-      </AppText>
-    </View>
-  );
+  return <MapCaption text={[baseMapCredit.text, ...additionalCredits].join(' · ')} />;
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  pill: {
-    alignSelf: 'flex-start',
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 1,
-    borderRadius: radius.segment,
-    backgroundColor: colors.surface,
-    opacity: 0.85,
-    pointerEvents: 'none',
-  },
-}));

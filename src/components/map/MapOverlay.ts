@@ -23,6 +23,8 @@ export const MAP_SLOTS = [
   'points',
   'stations',
   'sites',
+  'windArrows',
+  'badges',
   'markers',
 ] as const;
 export type MapSlot = (typeof MAP_SLOTS)[number];

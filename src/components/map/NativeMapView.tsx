@@ -22,7 +22,7 @@ export function NativeMapView({ ref, ...props }: MapViewProps) {
   const { cameraRef, initialViewState, moveCamera, markReady } = useNativeCamera(props.initialCamera);
   const mapStyle = useMemo(() => createMapStyle(functionsUrl), [functionsUrl]);
   // Unmounting an Images component removes its images, even those that another overlay uses. Hence one for all.
-  const images = useMemo(() => collectOverlayImages(overlays), [overlays]);
+  const images = collectOverlayImages(overlays);
 
   useImperativeHandle(ref, () => ({ moveCamera }));
   useEffect(() => enlargeTileCache(), []);

@@ -14,6 +14,8 @@ const CLUSTER_ZOOM_STEP = 2;
 
 type ScreenPoint = [x: number, y: number];
 
+type PressProps = Pick<MapViewProps, 'overlays' | 'onPress' | 'onFeaturePress'>;
+
 interface MapPress {
   position: Position;
   point: ScreenPoint;
@@ -37,7 +39,7 @@ async function queryOverlay(map: PressableMap, overlay: MapOverlay, { position, 
 }
 
 /** Reports the pressable feature nearest to a tap, whatever its drawing order, or zooms into it if it is a cluster. */
-export async function handleMapPress(map: PressableMap, press: MapPress, props: MapViewProps): Promise<void> {
+export async function handleMapPress(map: PressableMap, press: MapPress, props: PressProps): Promise<void> {
   const pressableOverlays = props.overlays.filter((overlay) => overlay.isPressable);
   const hits = await Promise.all(pressableOverlays.map((overlay) => queryOverlay(map, overlay, press)));
   const nearestHit = least(hits.flat(), (hit) => calculateDistanceM(hit.position, press.position));

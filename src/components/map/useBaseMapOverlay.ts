@@ -8,13 +8,12 @@ import { createTileOverlay } from './createTileOverlay';
 import type { MapOverlay, MapSlot } from './MapOverlay';
 
 /** Inverting a topographic map would turn its relief inside out, so the dark theme only dims it. */
-const DARK_THEME_BRIGHTNESS = 0.6;
+const DARK_PAINT = { 'raster-brightness-max': 0.64, 'raster-saturation': 0.35 };
+/** The native layer keeps a property that is omitted, so the defaults are stated. */
+const LIGHT_PAINT = { 'raster-brightness-max': 1, 'raster-saturation': 0 };
 
 export function useBaseMapOverlay(layerId: TileLayerId, slot: MapSlot = 'baseMap'): MapOverlay {
   const { functionsUrl } = useServices();
-  const brightness = useIsDarkTheme() ? DARK_THEME_BRIGHTNESS : 1;
-  return useMemo(
-    () => createTileOverlay({ functionsUrl, layerId, slot, paint: { 'raster-brightness-max': brightness } }),
-    [functionsUrl, layerId, slot, brightness],
-  );
+  const paint = useIsDarkTheme() ? DARK_PAINT : LIGHT_PAINT;
+  return useMemo(() => createTileOverlay({ functionsUrl, layerId, slot, paint }), [functionsUrl, layerId, slot, paint]);
 }

@@ -3,6 +3,7 @@ import { validateStyleMin, type SourceSpecification } from '@maplibre/maplibre-g
 import type { ViewState } from '@maplibre/maplibre-react-native';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Feature } from 'geojson';
+import { Image } from 'react-native';
 
 import { convertToLngLat, convertToLngLatBounds } from '@/components/map/mapCoordinates';
 import type { MapOverlay } from '@/components/map/MapOverlay';
@@ -50,6 +51,8 @@ function stubViewState(viewport: Partial<MapViewport>): ViewState {
 /** Mounts the native map and loads its style. Events need this first. */
 export async function layOutMap(viewport: Partial<MapViewport> = {}): Promise<void> {
   stubViewState(viewport);
+  // React Native's mock resolves no asset, and MapLibre resolves each icon.
+  jest.spyOn(Image, 'resolveAssetSource').mockReturnValue({ uri: 'icon.png', width: 1, height: 1, scale: 1 });
   fireEvent(screen.getByTestId(`${getMapProps().testID}-view`, { includeHiddenElements: true }), 'layout');
   await fireMapEvent('didFinishLoadingStyle', null);
 }
@@ -97,14 +100,23 @@ export function pressMapFeature(overlayId: string, featureId: string): Promise<v
   return firePressEvent('press', DEFAULT_VIEWPORT.center);
 }
 
-/** The overlays' violations of the MapLibre style specification. */
+/** MapLibre React Native 11 reads `icon-padding` as an array on Android, and throws on a number. */
+function listAndroidViolations(overlays: MapOverlay[]): string[] {
+  return overlays
+    .flatMap((overlay) => overlay.layers)
+    .filter((layer) => layer.type === 'symbol' && typeof layer.layout?.['icon-padding'] === 'number')
+    .map((layer) => `icon-padding of layer ${layer.id} must not be a number on Android`);
+}
+
+/** The overlays' violations of the MapLibre style specification and of the native renderer's limits. */
 export function validateOverlays(overlays: MapOverlay[]): string[] {
   const rasterSource: SourceSpecification = { type: 'raster', tiles: [FAKE_FUNCTIONS_URL] };
-  return validateStyleMin({
+  const errors = validateStyleMin({
     ...createMapStyle(FAKE_FUNCTIONS_URL),
     sources: Object.fromEntries(
       overlays.map(({ id, source }) => [id, source.type === 'geojson' ? source : rasterSource]),
     ),
     layers: overlays.flatMap(({ id, layers }) => layers.map(({ slot, ...layer }) => ({ ...layer, source: id }))),
-  }).map((error) => error.message);
+  });
+  return [...errors.map((error) => error.message), ...listAndroidViolations(overlays)];
 }

@@ -1,5 +1,7 @@
 import { NativeModules } from 'react-native';
 
+import { fakeOfflineModule } from './fakeOfflineModule';
+
 const createEventEmitter = () => () => ({ remove: () => {} });
 
 /** The native calls that tests stub or inspect. MapLibre's own components run unchanged on top of them. */
@@ -11,13 +13,7 @@ export const mapLibreModules = {
   MLRNLogModule: { onLog: createEventEmitter() },
   MLRNMapViewModule: { getViewState: jest.fn(), getZoom: jest.fn(), queryRenderedFeaturesWithBounds: jest.fn() },
   MLRNNetworkModule: {},
-  MLRNOfflineModule: {
-    initialize: () => {},
-    getPacks: async () => [],
-    setMaximumAmbientCacheSize: async () => {},
-    onProgress: createEventEmitter(),
-    onError: createEventEmitter(),
-  },
+  MLRNOfflineModule: fakeOfflineModule,
   MLRNStaticMapModule: {},
   MLRNTransformRequestModule: {},
   MLRNVectorSourceModule: {},

@@ -5,7 +5,8 @@ import type { MapOverlay } from '@/components/map/MapOverlay';
 import { siteImages } from './siteImages';
 import { siteLayers } from './siteLayers';
 
-const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 34, clusterMaxZoom: 8 };
+/** A take-off with its landing stays legible as two pins, so a cluster starts at three. */
+const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 30, clusterMaxZoom: 10, clusterMinPoints: 3 };
 
 export function createSiteOverlay(data: FeatureCollection, { isClustered }: { isClustered: boolean }): MapOverlay {
   return {
