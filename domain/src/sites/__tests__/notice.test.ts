@@ -1,6 +1,6 @@
 import { createTestNotice } from '@tests/support/fixtures/createTestSite';
 
-import { canEndNotice, endNotice, getNoticePeriod, noticeInputSchema } from '../notice';
+import { canEndNotice, endNotice, getNoticePeriod, groupNoticesByPeriod, noticeInputSchema } from '../notice';
 
 const notice = createTestNotice({ validFrom: '2027-04-12', validTo: '2027-05-25' });
 
@@ -24,6 +24,19 @@ describe('getNoticePeriod', () => {
     ['2027-05-26', 'past'],
   ])('on %s returns %s', (date, expectedPeriod) => {
     expect(getNoticePeriod(notice, date)).toBe(expectedPeriod);
+  });
+});
+
+describe('groupNoticesByPeriod', () => {
+  it('omits empty periods, and puts the notice nearest to today first', () => {
+    const notices = ['2027-03-01', '2027-06-01', '2027-04-01', '2027-05-01'].map((date) =>
+      createTestNotice({ id: date, validFrom: date, validTo: date }),
+    );
+
+    expect(groupNoticesByPeriod(notices, '2027-04-16')).toMatchObject([
+      { period: 'upcoming', notices: [{ id: '2027-05-01' }, { id: '2027-06-01' }] },
+      { period: 'past', notices: [{ id: '2027-04-01' }, { id: '2027-03-01' }] },
+    ]);
   });
 });
 

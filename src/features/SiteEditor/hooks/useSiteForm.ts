@@ -1,12 +1,18 @@
 import { listChangedSiteFields, siteInputSchema, type Site, type SiteInput } from '@favonio/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type Resolver } from 'react-hook-form';
 
 import { saveSite, SiteConflictError, type SiteDraft } from '@/core/models/Site/Site';
 import { useServices } from '@/core/services/ServicesContext';
 import { USER_EDIT_OPTIONS } from '@/features/Editing/form/userEditOptions';
 import { useDocumentId } from '@/features/Editing/hooks/useDocumentId';
+
+/** The form keeps the linked landings while the type is landing, in case it is switched back, but does not save them. */
+const resolveSiteInput: Resolver<SiteInput> = (values, context, options) => {
+  const landingSiteIds = values.type === 'takeoff' ? values.landingSiteIds : [];
+  return zodResolver(siteInputSchema)({ ...values, landingSiteIds }, context, options);
+};
 
 /** `site` is undefined for a new site. */
 export function useSiteForm(initialValues: SiteInput, site: Site | undefined, memberId: string) {
@@ -14,7 +20,7 @@ export function useSiteForm(initialValues: SiteInput, site: Site | undefined, me
   const siteId = useDocumentId(services.repositories.sites, site);
   const [baseSite, setBaseSite] = useState<SiteDraft>(site ?? { ...initialValues, id: siteId, revision: 0 });
   const [conflictingSite, setConflictingSite] = useState<Site | null>(null);
-  const form = useForm<SiteInput>({ resolver: zodResolver(siteInputSchema), defaultValues: initialValues });
+  const form = useForm<SiteInput>({ resolver: resolveSiteInput, defaultValues: initialValues });
 
   async function saveValues(values: SiteInput): Promise<void> {
     try {

@@ -15,7 +15,12 @@ export function TerrainSuggestion({ position }: { position: Position }) {
   const { t } = useTranslation('siteEditor');
   const { control, setValue } = useFormContext<SiteInput>();
   const altitudeM = useWatch({ control, name: 'altitudeM' });
-  const terrainHeightM = useTerrainHeight(position).data ?? null;
+  const terrain = useTerrainHeight(position);
+  const terrainHeightM = terrain.data ?? null;
+
+  if (terrainHeightM === null && terrain.status !== 'loading') {
+    return <HintText>{t('terrain.unavailable')}</HintText>;
+  }
 
   const applyButton = terrainHeightM !== null && (
     <Button
