@@ -32,7 +32,7 @@ for (const connection of ['offline', 'hanging'] as const) {
       await page.reload();
       await expect(page.getByRole('button', { name: /^Sat 17:00 · does not suit/ })).toBeVisible();
       await expect(page.getByLabel(/^Wind by altitude/)).toBeVisible();
-      await expect(page.getByText(/^Offline – last updated at/).first()).toBeVisible();
+      await expect(page.getByText(/^Offline – last updated at/).last()).toBeVisible();
     });
 
     await test.step('Föhn', async () => {

@@ -1,5 +1,5 @@
 import { DAY_MS, type Clock } from '@favonio/domain';
-import { hashKey, QueryClient } from '@tanstack/react-query';
+import { hashKey, QueryCache, QueryClient } from '@tanstack/react-query';
 import { sum } from 'd3-array';
 
 import type { Unsubscribe } from '@/utils/createListenerSet';
@@ -28,6 +28,11 @@ export interface OfflineCache {
   queryClient: QueryClient;
   restoreEntries(): Promise<void>;
   getEntry<Value>(query: CachedQuery<Value>): CacheEntry<Value> | undefined;
+  /**
+   * The last error of a query that has no data. TanStack Query clears its own during a retry, which
+   * would swap the error for a skeleton, and loop where the error state mounts another user of the same query.
+   */
+  getLastError(key: CacheKey): Error | null;
   /** Stores a value that arrived outside `loadValue`, such as from a snapshot listener. */
   setEntry<Value>(query: CachedQuery<Value>, result: LoadResult<Value>): void;
   subscribeToEntry<Value>(query: CachedQuery<Value>, listener: (entry: CacheEntry<Value>) => void): Unsubscribe;
@@ -40,7 +45,13 @@ export interface OfflineCache {
 }
 
 export function createOfflineCache(clock: Clock, fileStorage: FileStorage): OfflineCache {
+  const lastErrorByQuery = new WeakMap<object, Error>();
+  const queryCache = new QueryCache({
+    onError: (error, query) => lastErrorByQuery.set(query, error),
+    onSuccess: (_entry, query) => lastErrorByQuery.delete(query),
+  });
   const queryClient = new QueryClient({
+    queryCache,
     defaultOptions: { queries: { gcTime: Infinity }, mutations: { networkMode: 'always' } },
   });
   const storage = createEntryStorage(fileStorage);
@@ -56,7 +67,7 @@ export function createOfflineCache(clock: Clock, fileStorage: FileStorage): Offl
   }
 
   function subscribeToUpdates<Value>(listener: (key: CacheKey, entry: CacheEntry<Value>) => void): Unsubscribe {
-    return queryClient.getQueryCache().subscribe((event) => {
+    return queryCache.subscribe((event) => {
       if (event.type === 'updated' && event.action.type === 'success') {
         listener(event.query.queryKey, event.query.state.data);
       }
@@ -111,6 +122,11 @@ export function createOfflineCache(clock: Clock, fileStorage: FileStorage): Offl
     },
 
     getEntry: (query) => queryClient.getQueryData(query.key),
+
+    getLastError(key) {
+      const query = queryCache.get(hashKey(key));
+      return query && query.state.data === undefined ? (lastErrorByQuery.get(query) ?? null) : null;
+    },
 
     setEntry({ key, retention }, result) {
       queryClient.setQueryData(key, { ...result, retention, syncedAtMs: clock.getNowMs() });

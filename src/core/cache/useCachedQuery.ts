@@ -45,6 +45,10 @@ function createResource<Value>(result: EntryResult<Value>, isUnreachable: boolea
   };
 }
 
+function retainLastError<Value>({ data, error, isFetching, refetch }: EntryResult<Value>, lastError: Error | null) {
+  return { data, error: error ?? lastError, isFetching, refetch };
+}
+
 /** Converts a TanStack Query result. */
 export function useQueryResource<Value>(result: EntryResult<Value>): Resource<Value> {
   return createResource(result, useIsUnreachable(result.isFetching));
@@ -55,7 +59,7 @@ export function useCachedQuery<Value>(query: CachedQuery<Value>, { isEnabled = t
   const services = useServices();
   const isVisible = useIsScreenVisible();
   const result = useQuery({ ...createQueryOptions(services, query), enabled: isEnabled, subscribed: isVisible });
-  return useQueryResource(result);
+  return useQueryResource(retainLastError(result, services.cache.getLastError(query.key)));
 }
 
 /** useCachedQuery for a list whose length varies. */
@@ -67,5 +71,8 @@ export function useCachedQueries<Value>(queries: CachedQuery<Value>[]): Resource
     subscribed: isVisible,
   });
   const isUnreachable = useIsUnreachable(results.some((result) => result.isFetching));
-  return results.map((result) => createResource(result, isUnreachable));
+  const lastErrors = queries.map(({ key }) => services.cache.getLastError(key));
+  return results.map((result, queryIndex) =>
+    createResource(retainLastError(result, lastErrors[queryIndex] ?? null), isUnreachable),
+  );
 }
