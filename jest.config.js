@@ -24,6 +24,8 @@ function createNodeProject(displayName, testMatch) {
     modulePathIgnorePatterns,
     transform: { '\\.[cm]?[jt]s$': '@swc/jest' },
     transformIgnorePatterns: [`/node_modules/(?!${[...ES_MODULE_PACKAGES, ...DECODER_PACKAGES].join('|')})`],
+    // A global lookup is slow in Jest's sandbox, which dominates per-pixel loops.
+    sandboxInjectedGlobals: ['Math', 'Number'],
     setupFiles: ['<rootDir>/tests/support/seedPropertyTests.ts'],
   };
 }

@@ -11,7 +11,8 @@ import { Touchable } from '../Touchable';
 export interface ToastContent {
   message: string;
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  /** With `isDefault`, a tap on the message also runs the action. */
+  action?: { label: string; onPress: () => void; isDefault?: boolean };
 }
 
 interface ToastProps extends ToastContent {
@@ -21,20 +22,25 @@ interface ToastProps extends ToastContent {
 export function Toast({ message, icon = 'check-circle', action, onClose }: ToastProps) {
   const styles = useStyles();
   const { width: windowWidth } = useWindowDimensions();
+
+  function runAction() {
+    onClose();
+    action?.onPress();
+  }
+
   return (
     <Row role="status" gap="md" style={[styles.toast, { width: windowWidth - 2 * layout.screenPadding }]}>
       <Icon name={icon} size={20} color="onSurfaceInverse" />
-      <AppText weight="medium" color="onSurfaceInverse" style={styles.message}>
+      <AppText
+        weight="medium"
+        color="onSurfaceInverse"
+        style={styles.message}
+        onPress={action?.isDefault ? runAction : undefined}
+      >
         {message}
       </AppText>
       {action && (
-        <Touchable
-          style={styles.action}
-          onPress={() => {
-            onClose();
-            action.onPress();
-          }}
-        >
+        <Touchable style={styles.action} onPress={runAction}>
           <AppText weight="bold" color="onSurfaceInverse" style={styles.actionLabel}>
             {action.label}
           </AppText>

@@ -2,7 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNavigationContainerRef, NavigationContainer, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ElementType, ReactElement } from 'react';
 
 import { AppProviders } from '@/app/AppProviders';
 import { linking } from '@/app/navigation/linking';
@@ -15,7 +15,8 @@ import { flushUpdates } from './advanceTime';
 const SUBJECT_ROUTE_NAME = 'Subject';
 const Stack = createNativeStackNavigator();
 
-type ScreenComponent = NonNullable<ComponentProps<typeof Stack.Screen>['component']>;
+/** Accepts a screen with any route type. */
+type ScreenComponent = Exclude<ElementType, string>;
 
 function EmptyScreen() {
   return null;
