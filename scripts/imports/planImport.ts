@@ -44,6 +44,12 @@ function planRow(
   return { rowNumber, isNew: !storedFields, entity, changedFields };
 }
 
+/** Gives a row the stored spelling of its id, so that another letter case does not create a second entity. */
+function matchStoredIds(rows: ValidRow[], storedFieldsById: Map<string, Fields>): ValidRow[] {
+  const storedIds = new Map([...storedFieldsById.keys()].map((id) => [id.toLowerCase(), id]));
+  return rows.map((row) => ({ ...row, id: storedIds.get(row.id.toLowerCase()) ?? row.id }));
+}
+
 /** Compares the file with the database. Writes nothing. */
 export async function planImport(
   firestore: Firestore,
@@ -52,10 +58,11 @@ export async function planImport(
   options: ImportOptions,
 ): Promise<ImportPlan> {
   const storedFieldsById = await kind.readStoredFields(firestore);
+  const rows = matchStoredIds(file.validRows, storedFieldsById);
   const updatableColumnNames = file.suppliedColumnNames.filter((name) => !kind.createOnlyColumnNames.includes(name));
   const isSkipped = ({ id }: ValidRow) => kind.isEditableInApp && !options.shouldUpdate && storedFieldsById.has(id);
 
-  const results = file.validRows
+  const results = rows
     .filter((row) => !isSkipped(row))
     .map((row) => planRow(kind, row, updatableColumnNames, storedFieldsById.get(row.id)));
   const validResults = results.filter((result) => 'entity' in result);
@@ -66,8 +73,8 @@ export async function planImport(
   return {
     writes: checkedWrites.filter(({ errors }) => errors.length === 0),
     unchangedCount: validResults.length - writes.length,
-    skippedIds: file.validRows.filter(isSkipped).map(({ id }) => id),
-    missingIds: [...storedFieldsById.keys()].filter((id) => !file.listedIds.has(id)),
+    skippedIds: rows.filter(isSkipped).map(({ id }) => id),
+    missingIds: [...storedFieldsById.keys()].filter((id) => !file.listedIds.has(id.toLowerCase())),
     invalidRows: [
       ...file.invalidRows,
       ...results.filter((result) => 'errors' in result),

@@ -18,7 +18,7 @@ export interface ValidRow {
 export interface ValidatedFile {
   suppliedColumnNames: string[];
   unknownColumnNames: string[];
-  /** The ids of all rows, valid or not. */
+  /** The ids of all rows, valid or not, in lower case. */
   listedIds: Set<string>;
   validRows: ValidRow[];
   invalidRows: InvalidRow[];
@@ -100,15 +100,16 @@ function validateRow(row: TableRow, context: RowContext): ValidRow & InvalidRow 
 }
 
 function addDuplicateErrors(rows: (ValidRow & InvalidRow)[], columnName: string): void {
-  const firstRowNumbers = new Map<unknown, number>();
+  const firstRowNumbers = new Map<string, number>();
   for (const { rowNumber, fields, errors } of rows.filter((row) => columnName in row.fields)) {
-    const firstRowNumber = firstRowNumbers.get(fields[columnName]);
+    const value = String(fields[columnName]);
+    const firstRowNumber = firstRowNumbers.get(value.toLowerCase());
     if (firstRowNumber === undefined) {
-      firstRowNumbers.set(fields[columnName], rowNumber);
+      firstRowNumbers.set(value.toLowerCase(), rowNumber);
     } else {
       errors.push({
         columnName,
-        cause: `Duplicates row ${firstRowNumber} (${describeCell(String(fields[columnName]))})`,
+        cause: `Duplicates row ${firstRowNumber} (${describeCell(value)})`,
       });
     }
   }
@@ -132,7 +133,7 @@ export function validateFile(
   return {
     suppliedColumnNames,
     unknownColumnNames: table.unknownColumnNames,
-    listedIds: new Set(rows.map(({ id }) => id)),
+    listedIds: new Set(rows.map(({ id }) => id.toLowerCase())),
     validRows: rows.filter(({ errors }) => errors.length === 0),
     invalidRows: rows.filter(({ errors }) => errors.length > 0),
   };

@@ -1,10 +1,11 @@
-import { parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse/sync';
 import { greatest } from 'd3-array';
 
 import { normaliseKeyword } from './cellParsers';
 
 const DELIMITERS = [',', ';', '\t'];
-const LINE_BREAKS = ['\r\n', '\n', '\r'];
+const CSV_OPTIONS = { record_delimiter: ['\r\n', '\n', '\r'], relax_column_count: true, trim: true };
+const MAX_ROW_COUNT = 500_000;
 const MAX_HEADER_ROW_NUMBER = 20;
 
 export interface TableRow {
@@ -44,29 +45,36 @@ function findHeader(text: string, columnNames: string[]) {
 
 function parseRows(text: string, delimiter: string, firstRowNumber: number): TableRow[] {
   const rows: TableRow[] = [];
-  try {
-    parse(text, {
-      delimiter,
-      record_delimiter: LINE_BREAKS,
-      relax_column_count: true,
-      relax_quotes: true,
-      ltrim: true,
-      on_record(cells) {
-        rows.push({ rowNumber: firstRowNumber + rows.length, cells: cells.map((cell) => cell.trim()) });
-        return null;
-      },
-    });
-  } catch (cause) {
-    throw new SyntaxError(`Row ${firstRowNumber + rows.length} is not valid CSV`, { cause });
+  let rowNumber = firstRowNumber;
+
+  function collectRow(record: string[]): null {
+    const cells = record.map((cell) => cell.trim());
+    if (cells.some((cell) => cell !== '')) {
+      rows.push({ rowNumber, cells });
+    }
+    if (rows.length > MAX_ROW_COUNT) {
+      throw new RangeError(`The file exceeds the limit of ${MAX_ROW_COUNT} rows.`);
+    }
+    rowNumber += 1;
+    return null;
   }
-  return rows.filter(({ cells }) => cells.some((cell) => cell !== ''));
+
+  try {
+    parse(text.trimEnd(), { ...CSV_OPTIONS, delimiter, on_record: collectRow });
+  } catch (cause) {
+    throw cause instanceof CsvError ? new SyntaxError(`Row ${rowNumber} is not valid CSV`, { cause }) : cause;
+  }
+  return rows;
 }
 
 /** Parses CSV text whose header uses some of `columnNames`, in any order and letter case. */
 export function parseTable(text: string, columnNames: string[]): Table {
   const header = findHeader(text, columnNames);
   const [headerRow, ...rows] = parseRows(text.slice(header.offset), header.delimiter, header.rowNumber);
-  const headerCells = headerRow?.cells ?? [];
+  if (!headerRow || rows.length === 0) {
+    throw new Error(`The file has no rows below the header in row ${header.rowNumber}.`);
+  }
+  const headerCells = headerRow.cells;
   const columnIndexes = new Map<string, number>();
   const unknownColumnNames: string[] = [];
 

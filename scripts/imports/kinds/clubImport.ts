@@ -1,7 +1,7 @@
 import { clubSchema, type Club } from '@favonio/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { parseText } from '../csv/cellParsers';
+import { parseMultilineText, parseText } from '../csv/cellParsers';
 import type { ImportKind } from '../ImportKind';
 import { addDocumentWrite, readFieldsById } from './storedDocuments';
 
@@ -11,7 +11,7 @@ export const clubImport: ImportKind<Club> = {
     id: parseText,
     name: parseText,
     region: parseText,
-    contactNote: parseText,
+    contactNote: parseMultilineText,
     websiteUrl: (text) => text.replace(/^https:/i, 'https:'),
   },
   defaultFields: { region: '', contactNote: '', websiteUrl: null },

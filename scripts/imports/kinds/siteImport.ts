@@ -10,7 +10,15 @@ import {
 } from '@favonio/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { createEnumListParser, createEnumParser, parseList, parseNumber, parseText } from '../csv/cellParsers';
+import {
+  createEnumListParser,
+  createEnumParser,
+  parseInteger,
+  parseList,
+  parseMultilineText,
+  parseNumber,
+  parseText,
+} from '../csv/cellParsers';
 import type { ImportKind } from '../ImportKind';
 import { addDocumentWrite, findUnknownReferences, readClubIds, readFieldsById } from './storedDocuments';
 
@@ -25,10 +33,10 @@ export const siteImport: ImportKind<SiteInput & { id: string }> = {
     type: createEnumParser(SITE_TYPES),
     lat: parseNumber,
     lon: parseNumber,
-    altitudeM: parseNumber,
+    altitudeM: parseInteger,
     orientations: createEnumListParser(ORIENTATIONS),
-    description: parseText,
-    restrictions: parseText,
+    description: parseMultilineText,
+    restrictions: parseMultilineText,
     status: createEnumParser(SITE_STATUSES),
     landingSiteIds: parseList,
   },
