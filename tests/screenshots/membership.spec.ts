@@ -30,6 +30,17 @@ function waitForQrCode(page: Page, { t }: i18n): Promise<void> {
   return page.getByRole('img', { name: t('membership:card.codeLabel') }).waitFor();
 }
 
+async function openProfileTab(
+  page: Page,
+  translator: i18n,
+  tabName: 'details' | 'licence',
+  licences?: LicenceFields[],
+) {
+  await signIn(page, await createTemporaryMember(EDITOR, { licences }), translator);
+  await page.getByRole('tab', { name: translator.t(`membership:tabs.${tabName}`) }).click();
+  await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+}
+
 defineScreenshot('profile-guest', async ({ page, translator }) => {
   await page.goto('/profile');
   await page.getByText(translator.t('membership:guest.title')).waitFor();
@@ -89,23 +100,13 @@ defineScreenshot('card-check-page', async ({ page, translator }) => {
   await page.goto(result.checkUrl);
 });
 
-const PROFILE_TABS = [
-  { name: 'profile-details', tabName: 'details', licences: [], height: 1100 },
-  { name: 'profile-licences', tabName: 'licence', licences: LICENCES, height: 1100 },
-  { name: 'profile-licences-empty', tabName: 'licence', licences: [], height: undefined },
-] as const;
+defineScreenshot('profile-details', ({ page, translator }) => openProfileTab(page, translator, 'details'));
 
-for (const { name, tabName, licences, height } of PROFILE_TABS) {
-  defineScreenshot(
-    name,
-    async ({ page, translator }) => {
-      await signIn(page, await createTemporaryMember(EDITOR, { licences: [...licences] }), translator);
-      await page.getByRole('tab', { name: translator.t(`membership:tabs.${tabName}`) }).click();
-      await page.getByRole('progressbar').waitFor({ state: 'hidden' });
-    },
-    { height },
-  );
-}
+defineScreenshot('profile-licences', ({ page, translator }) => openProfileTab(page, translator, 'licence', LICENCES), {
+  height: 1100,
+});
+
+defineScreenshot('profile-licences-empty', ({ page, translator }) => openProfileTab(page, translator, 'licence'));
 
 defineScreenshot('account', async ({ page, translator }) => {
   await signIn(page, await createTemporaryMember(), translator);

@@ -1,8 +1,10 @@
-import { HOUR_MS, type OwnedCollectionName, type OwnedDocuments } from '@favonio/domain';
+import { MINUTE_MS, type OwnedCollectionName, type OwnedDocuments } from '@favonio/domain';
 
 import type { OwnedCollection } from '@/core/cache/createOwnedCollectionRepository';
 
 import type { MemberDataSource } from '../Member/Member';
+
+const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
 export type OwnedCollections = { [Name in OwnedCollectionName]: OwnedCollection<OwnedDocuments[Name]> };
 
@@ -11,7 +13,7 @@ export function createOwnedDataSource<Name extends OwnedCollectionName>(
 ): MemberDataSource<OwnedDocuments[Name][]> {
   return {
     name,
-    refreshIntervalMs: HOUR_MS,
+    refreshIntervalMs: REFRESH_INTERVAL_MS,
     fetchValue: (collections: OwnedCollections, memberId) => collections[name].fetchDocuments(memberId),
   };
 }

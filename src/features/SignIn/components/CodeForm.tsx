@@ -58,7 +58,8 @@ export function CodeForm({ challengeId, hint }: CodeFormProps) {
       <SignInError state={state} title={t('code.failed')} onRetry={() => sendRequest(code)} />
       <Button
         label={t('title')}
-        isDisabled={code.length < codeLength}
+        // Repeating a rejected code would use up an attempt.
+        isDisabled={code.length < codeLength || result !== undefined}
         isBusy={state.isBusy}
         onPress={() => sendRequest(code)}
       />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
 import { ListRow } from '@/components/ListRow';
@@ -24,12 +25,11 @@ interface FavouriteSectionProps<Target> {
   renderRow: (target: Target) => ReactNode;
 }
 
-/** The favourites of one kind. If `targets` failed to load, the screen reports that and the section is omitted. */
+/** The favourites of one kind. The parent reports why `targets` did not load. */
 export function FavouriteSection<Target extends { id: string; name: string }>(props: FavouriteSectionProps<Target>) {
   const { kind, targetIds, targets, isEditing, renderRow } = props;
   const { t } = useTranslation('favourites');
-  const isLoading = targets.status === 'loading';
-  if (targetIds.length === 0 || (targets.data === undefined && !isLoading)) {
+  if (targetIds.length === 0) {
     return null;
   }
 
@@ -49,20 +49,30 @@ export function FavouriteSection<Target extends { id: string; name: string }>(pr
     );
   }
 
+  function renderRows() {
+    if (targets.data) {
+      return <DividedList>{targetIds.map(renderFavourite)}</DividedList>;
+    }
+    if (targets.status === 'loading') {
+      return (
+        <LoadingState>
+          <SkeletonRows rowCount={targetIds.length} />
+        </LoadingState>
+      );
+    }
+    return (
+      <AppText color="textSecondary" style={styles.message}>
+        {t('unloaded', { count: targetIds.length })}
+      </AppText>
+    );
+  }
+
   return (
     <View style={styles.section}>
       <View style={styles.header}>
         <SectionHeader title={t(`${kind}s.title`)} detail={t(`${kind}s.detail`)} />
       </View>
-      <Card isList>
-        {isLoading ? (
-          <LoadingState>
-            <SkeletonRows rowCount={targetIds.length} />
-          </LoadingState>
-        ) : (
-          <DividedList>{targetIds.map(renderFavourite)}</DividedList>
-        )}
-      </Card>
+      <Card isList>{renderRows()}</Card>
     </View>
   );
 }
@@ -71,5 +81,6 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginTop: spacing.xs },
   header: { paddingHorizontal: spacing.xs },
   row: { flex: 1 },
+  message: { paddingVertical: spacing.md },
   removeButton: { marginRight: -spacing.sm },
 });

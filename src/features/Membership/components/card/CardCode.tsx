@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { AppText } from '@/components/AppText';
@@ -12,6 +12,9 @@ import { SyncTime } from '../SyncTime';
 
 const CODE_SIZE = 148;
 
+/** At font scale 1. With less room, the texts wrap below the code. */
+const MIN_TEXT_WIDTH = 110;
+
 interface CardCodeProps {
   checkUrl: string;
   syncedAtMs: number | undefined;
@@ -19,13 +22,14 @@ interface CardCodeProps {
 
 export function CardCode({ checkUrl, syncedAtMs }: CardCodeProps) {
   const { t } = useTranslation('membership');
+  const { fontScale } = useWindowDimensions();
   return (
-    <Row gap="md">
+    <Row gap="md" justify="center" isWrapping>
       <View accessible role="img" aria-label={t('card.codeLabel')} style={styles.quietZone}>
         {/* The lowest error correction gives the largest modules, and a screen has no damage to correct. */}
         <QRCode value={checkUrl} size={CODE_SIZE} ecl="L" color={palette.black} backgroundColor={palette.white} />
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="titleSmall">{t('card.title')}</AppText>
         <AppText variant="bodySmall" color="textSecondary">
           {t('card.hint')}
