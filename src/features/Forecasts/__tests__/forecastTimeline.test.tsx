@@ -1,0 +1,142 @@
+import { HOUR_MS, MINUTE_MS } from '@favonio/domain';
+import { act, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { advanceTime } from '@tests/support/app/advanceTime';
+import {
+  createForecastServices,
+  getNativeImageSources,
+  listNativeImageFrames,
+  moveTimeSlider,
+  pressControl,
+  renderForecastsScreen,
+  selectRegionalLayer,
+} from '@tests/support/app/forecastScreenHelpers';
+import { findMapOverlay } from '@tests/support/app/mapHelpers';
+import { setForecastManifest } from '@tests/support/fixtures/setForecastMaps';
+
+function setAppState(status: AppStateStatus): void {
+  AppState.currentState = status;
+  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(status)));
+}
+
+describe('time slider', () => {
+  it('changes the native source and the label with the time', async () => {
+    const services = await renderForecastsScreen();
+
+    await moveTimeSlider(services, 10);
+
+    expect(listNativeImageFrames()).toContain('europePrecipitation/04-16T00:00/04-17T12:00');
+    expect(screen.getByRole('heading')).toHaveTextContent('Sat 17 Apr, 14:00');
+  });
+
+  it('neither remounts the image source nor rebuilds the geography', async () => {
+    const services = await renderForecastsScreen();
+    const [imageSource] = getNativeImageSources();
+    const landOverlay = findMapOverlay('land');
+
+    await moveTimeSlider(services, 10);
+
+    expect(getNativeImageSources()[0] === imageSource).toBe(true);
+    expect(findMapOverlay('land') === landOverlay).toBe(true);
+  });
+
+  it('keeps the previous frame and its label until every layer of the next one has loaded', async () => {
+    const services = await renderForecastsScreen();
+    services.backend.setPending(/totalClouds/);
+
+    await moveTimeSlider(services, 10);
+
+    expect(listNativeImageFrames()).toContain('europePrecipitation/04-16T00:00/04-16T09:00');
+    expect(screen.getByRole('heading')).toHaveTextContent('Fri 16 Apr, 11:00');
+  });
+
+  it('has the next step loaded before it is selected', async () => {
+    const services = await renderForecastsScreen();
+    services.backend.setPending(/forecast-frames/);
+
+    await moveTimeSlider(services, 2);
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Fri 16 Apr, 14:00');
+  });
+
+  it('keeps the chosen time through the radar and a layer with longer steps', async () => {
+    const services = await renderForecastsScreen();
+    await selectRegionalLayer('Wind');
+    await moveTimeSlider(services, 30);
+
+    await pressControl('radio', 'Radar');
+    await moveTimeSlider(services, 3);
+    await pressControl('tab', 'Europe');
+    expect(screen.getByRole('heading')).toHaveTextContent('Sat 17 Apr, 14:00');
+
+    await selectRegionalLayer('Precipitation');
+    expect(screen.getByRole('heading')).toHaveTextContent('Sat 17 Apr, 15:00');
+  });
+});
+
+describe('playback', () => {
+  it.each([
+    { startIndex: 1, expectedTime: 'Fri 16 Apr, 14:00' },
+    { startIndex: 46, expectedTime: 'Fri 16 Apr, 08:00' },
+  ])('advances from step $startIndex to $expectedTime', async ({ startIndex, expectedTime }) => {
+    const services = await renderForecastsScreen();
+    await moveTimeSlider(services, startIndex);
+
+    await pressControl('button', 'Play');
+    await advanceTime(services, 1500);
+    await advanceTime(services, 100);
+
+    expect(screen.getByRole('heading')).toHaveTextContent(expectedTime);
+  });
+
+  it('stops when the screen is hidden', async () => {
+    await renderForecastsScreen();
+    await pressControl('button', 'Play');
+
+    setAppState('background');
+    setAppState('active');
+
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
+  it('stops when the slider is moved', async () => {
+    const services = await renderForecastsScreen();
+    await pressControl('button', 'Play');
+
+    await moveTimeSlider(services, 10);
+
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+});
+
+describe('age of the data', () => {
+  it('marks an overdue run', async () => {
+    const services = createForecastServices();
+    setForecastManifest(services.backend, 'europe', { runOffsetMs: -12 * HOUR_MS });
+
+    await renderForecastsScreen(services);
+
+    expect(screen.getByText('Overdue · 19 h old')).toBeOnTheScreen();
+  });
+
+  it('follows the latest radar scan', async () => {
+    const services = await renderForecastsScreen();
+    await selectRegionalLayer('Radar');
+    expect(screen.getByText('6 min ago')).toBeOnTheScreen();
+    setForecastManifest(services.backend, 'radar', { runOffsetMs: 5 * MINUTE_MS });
+
+    await advanceTime(services, MINUTE_MS);
+
+    expect(listNativeImageFrames()).toEqual(['radar/04-16T07:45/04-16T07:45']);
+  });
+
+  it('marks the radar as overdue after 20 minutes without a scan', async () => {
+    const services = await renderForecastsScreen();
+    await selectRegionalLayer('Radar');
+
+    await advanceTime(services, 14 * MINUTE_MS);
+
+    expect(screen.getByText('Overdue · last scan 20 min ago')).toBeOnTheScreen();
+  });
+});
