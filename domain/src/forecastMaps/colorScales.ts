@@ -21,7 +21,7 @@ export interface ColorScale {
 }
 
 /** The hatching of cells without a value, which must look neither dry nor calm. */
-export const MISSING_CELL_COLORS = { background: '#5B6470', stripe: '#F3F4F6' } as const;
+export const MISSING_CELL_COLORS = { background: '#5B6470', stripe: '#F3F4F6', outline: '#374151' } as const;
 
 export const WIND_LEVEL_COLORS: Record<WindLevel, string> = {
   calm: '#E4E9ED',
@@ -43,7 +43,7 @@ export const WIND_COLOR_SCALE: ColorScale = {
     { minimum: 50, color: '#5B21B6', isDark: true },
     { minimum: 70, color: '#C026D3', isDark: true },
     { minimum: 90, color: '#F9A8D4' },
-  ].map((stop) => ({ ...stop, opacity: 0.62 })),
+  ].map((stop) => ({ ...stop, opacity: 0.7 })),
   decimalCount: 0,
   legend: { type: 'bands' },
 };

@@ -62,7 +62,7 @@ function createWindLayer(altitude: WindMapAltitude): ForecastImageLayer {
 /** One descriptor for each layer. The backend renders the frames from it, and the app draws the legend from it. */
 export const FORECAST_LAYERS = {
   europePrecipitation: createPrecipitationLayer('europe'),
-  totalClouds: createImageLayer('europe', 'totalClouds', 'cloudCover', createCloudColorScale('#7C8896', 0.66)),
+  totalClouds: createImageLayer('europe', 'totalClouds', 'cloudCover', createCloudColorScale('#8A929C', 0.85)),
   temperature: createImageLayer('europe', 'temperature', 'temperature', createTemperatureColorScale(-20, 2)),
   thetaE: createImageLayer('europe', 'thetaE', 'thetaE', createTemperatureColorScale(0, 3)),
   isotherms: createIsolineLayer('temperature', 5),

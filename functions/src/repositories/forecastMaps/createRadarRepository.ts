@@ -9,9 +9,9 @@ const radarWindowSchema = z.object({
   /** The provider prohibits downloading one file repeatedly. */
   damagedFileNames: z.array(z.string()),
 });
-export type RadarWindow = z.infer<typeof radarWindowSchema>;
+type RadarWindow = z.infer<typeof radarWindowSchema>;
 
-export interface RadarRepository {
+interface RadarRepository {
   readWindow(): Promise<RadarWindow>;
   writeWindow(window: RadarWindow): Promise<void>;
   readField(time: number): Promise<Field | null>;

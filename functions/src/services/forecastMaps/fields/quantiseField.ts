@@ -1,12 +1,19 @@
 import { MISSING_CELL_CODE, type Field, type Grid } from '@favonio/domain';
-import { bisectCenter } from 'd3-array';
+import { bisectCenter, range } from 'd3-array';
 
 /** A provider's rounding can push a value slightly past a physical limit, such as 100 % cloud cover. */
 const RANGE_TOLERANCE = 0.5;
 
+function hasEmptyChannel({ columnCount, rowCount }: Grid, codes: Uint8Array): boolean {
+  const cellCount = columnCount * rowCount;
+  return range(0, codes.length, cellCount).some((startIndex) =>
+    codes.subarray(startIndex, startIndex + cellCount).every((code) => code === MISSING_CELL_CODE),
+  );
+}
+
 /**
- * A value outside `valueTable` is implausible and becomes a missing cell. Returns null if no cell has a value, which
- * also rejects a variable in the wrong unit.
+ * A value outside `valueTable` is implausible and becomes a missing cell. Returns null if a channel has no value at
+ * all, which also rejects a variable in the wrong unit.
  */
 export function quantiseField(grid: Grid, values: Float32Array, valueTable: readonly number[]): Field | null {
   const minValue = Math.min(...valueTable) - RANGE_TOLERANCE;
@@ -15,5 +22,5 @@ export function quantiseField(grid: Grid, values: Float32Array, valueTable: read
   values.forEach((value, cellIndex) => {
     codes[cellIndex] = value >= minValue && value <= maxValue ? bisectCenter(valueTable, value) : MISSING_CELL_CODE;
   });
-  return codes.some((code) => code !== MISSING_CELL_CODE) ? { grid, valueTable, codes } : null;
+  return hasEmptyChannel(grid, codes) ? null : { grid, valueTable, codes };
 }
