@@ -13,7 +13,7 @@ interface ChipProps {
   onPress: () => void;
   /** `radio` when exactly one chip of a group is selected. */
   role?: 'checkbox' | 'radio';
-  /** For chips above a map. */
+  /** For chips above a map, which share the width of their row. */
   isFloating?: boolean;
 }
 
@@ -47,6 +47,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  floating: { borderColor: colors.surface, boxShadow: shadow.floating },
+  floating: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 6,
+    borderColor: colors.surface,
+    boxShadow: shadow.floating,
+  },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));
