@@ -1,13 +1,13 @@
 import type { Position, Wind, WindVector } from '@favonio/domain';
 
 /** The free atmosphere at one altitude. */
-export interface SampleAir extends WindVector {
+interface SampleAir extends WindVector {
   temperatureC: number;
   relativeHumidityPct: number;
 }
 
 /** What a station on the ground measures, with valley breezes, Föhn gusts and the daily cycle. */
-export interface SampleSurface extends Wind {
+interface SampleSurface extends Wind {
   gustKmh: number;
   temperatureC: number;
   relativeHumidityPct: number;

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import type { CellParser } from './csv/cellParsers';
 
 export type Fields = Record<string, unknown>;
-export type ImportedEntity = Fields & { id: string };
+type ImportedEntity = Fields & { id: string };
 
 export interface ColumnError {
   columnName: string;
