@@ -1,4 +1,4 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 const counterSchema = z.object({ dayIndex: z.int(), callCount: z.number() });
@@ -26,6 +26,10 @@ export function createCallCountRepository(firestore: Firestore) {
         transaction.set(document, { dayIndex, callCount: totalCallCount });
         return true;
       });
+    },
+
+    async releaseCalls(callCount: number): Promise<void> {
+      await document.update({ callCount: FieldValue.increment(-callCount) });
     },
   };
 }

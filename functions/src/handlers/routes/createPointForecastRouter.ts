@@ -1,16 +1,12 @@
-import { positionSchema } from '@favonio/domain';
 import { Router } from 'express';
-import { z } from 'zod';
 
 import type { ServiceContext } from '../../BackendDependencies';
 import type { Providers } from '../../providers/createProviders';
 import { createFoehnService } from '../../services/pointForecasts/createFoehnService';
 import { createPointForecastService } from '../../services/pointForecasts/createPointForecastService';
 import { parseRequest } from '../http/parseRequest';
+import { positionQuerySchema } from '../http/positionQuerySchema';
 import { sendJson } from '../http/responses';
-
-const decimalSchema = z.string().regex(z.regexes.number, 'Expected a decimal number').transform(Number);
-const positionQuerySchema = z.object({ lat: decimalSchema, lon: decimalSchema }).pipe(positionSchema);
 
 type PointForecastDependencies = ServiceContext & { providers: Pick<Providers, 'pointForecast'> };
 

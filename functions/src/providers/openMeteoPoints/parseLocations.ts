@@ -9,7 +9,8 @@ const MAX_UTC_OFFSET_SECONDS = 14 * 60 * 60;
 
 /** Unix seconds, or an ISO 8601 date or time at the response's UTC offset. */
 const timeSchema = z.union([z.int().min(0).max(MAX_UNIX_TIME_SECONDS), z.iso.date(), z.iso.datetime({ local: true })]);
-const columnSchema = z.array(z.number().nullable());
+/** A value that is not a number counts as missing. */
+const columnSchema = z.array(z.number().nullable().catch(null));
 const tableSchema = z.looseObject({ time: z.array(timeSchema) });
 const unitsSchema = z.record(z.string(), z.string());
 

@@ -22,8 +22,8 @@ export function createPointForecastService(context: ServiceContext, provider: Po
     name: 'profile',
     schema: profileForecastSchema,
     async fetchForecast(cell) {
-      await budget.reserveCalls(CALL_COUNTS.profile);
-      const { run, groundAltitudeM, soundings } = await provider.fetchProfile(cell);
+      const sendRequest = () => provider.fetchProfile(cell);
+      const { run, groundAltitudeM, soundings } = await budget.runWithinBudget(CALL_COUNTS.profile, sendRequest);
       return { ...run, groundAltitudeM: Math.round(groundAltitudeM), soundings: soundings.map(encodeSounding) };
     },
   });
@@ -32,8 +32,8 @@ export function createPointForecastService(context: ServiceContext, provider: Po
     name: 'outlook',
     schema: outlookForecastSchema,
     async fetchForecast(cell) {
-      await budget.reserveCalls(CALL_COUNTS.outlook);
-      const { run, days } = await provider.fetchDailyForecast(cell);
+      const sendRequest = () => provider.fetchDailyForecast(cell);
+      const { run, days } = await budget.runWithinBudget(CALL_COUNTS.outlook, sendRequest);
       return { ...run, days: days.map(calculateOutlookDay) };
     },
   });
