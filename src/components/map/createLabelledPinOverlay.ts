@@ -5,13 +5,16 @@ import { palette } from '@/constants/colors';
 import { createPointFeature } from './mapCoordinates';
 import type { MapOverlay } from './MapOverlay';
 
-const MIN_LABEL_ZOOM = 8;
+/** Below this zoom the pins would crowd the site clusters. */
+const MIN_DETAIL_ZOOM = 8;
 
 /** All fields become the feature's properties. */
 interface LabelledPin extends Position {
   id: string;
   imageName: string;
   label: string;
+  /** Also draws the pin, without its label, below MIN_DETAIL_ZOOM. */
+  isInOverview?: boolean;
 }
 
 interface LabelledPinOverlayOptions extends Pick<MapOverlay, 'id' | 'images'> {
@@ -21,24 +24,30 @@ interface LabelledPinOverlayOptions extends Pick<MapOverlay, 'id' | 'images'> {
 
 /** A few tappable pins, with a label below each where there is room. */
 export function createLabelledPinOverlay({ id, images, pins, textColor }: LabelledPinOverlayOptions): MapOverlay {
+  const features = pins.map((pin) => createPointFeature(pin, pin));
   return {
     id,
     images,
     isPressable: true,
-    source: {
-      type: 'geojson',
-      data: { type: 'FeatureCollection', features: pins.map((pin) => createPointFeature(pin, pin)) },
-    },
+    source: { type: 'geojson', data: { type: 'FeatureCollection', features } },
     layers: [
       {
-        id: `${id}-pins`,
+        id: `${id}-overview`,
         type: 'symbol',
         slot: 'points',
+        maxzoom: MIN_DETAIL_ZOOM,
+        filter: ['==', ['get', 'isInOverview'], true],
+        layout: { 'icon-image': ['get', 'imageName'], 'icon-allow-overlap': true },
+      },
+      {
+        id: `${id}-detail`,
+        type: 'symbol',
+        slot: 'points',
+        minzoom: MIN_DETAIL_ZOOM,
         layout: {
           'icon-image': ['get', 'imageName'],
-          'icon-size': ['interpolate', ['linear'], ['zoom'], 6, 0.7, MIN_LABEL_ZOOM, 1],
           'icon-allow-overlap': true,
-          'text-field': ['step', ['zoom'], '', MIN_LABEL_ZOOM, ['get', 'label']],
+          'text-field': ['get', 'label'],
           'text-font': [MAP_FONTS.bold],
           'text-size': 12,
           'text-anchor': 'top',

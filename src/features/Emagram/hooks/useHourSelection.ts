@@ -34,13 +34,14 @@ function getDefaultTimeMs(currentHourMs: number): number {
 /** Selects among the hours that have not passed. Null if there are none. */
 export function useHourSelection(forecast: ProfileForecast | undefined, initialTimeMs?: number): HourSelection | null {
   const currentHourMs = useCurrentHourMs();
-  const [requestedTimeMs, setRequestedTimeMs] = useState(initialTimeMs ?? getDefaultTimeMs(currentHourMs));
+  const [requestedTimeMs, setRequestedTimeMs] = useState(initialTimeMs);
+  const targetTimeMs = requestedTimeMs ?? getDefaultTimeMs(currentHourMs);
   const times = (forecast?.soundings ?? []).map(({ time }) => time).filter((time) => time >= currentHourMs);
   const [firstTimeMs] = times;
   if (!forecast || firstTimeMs === undefined) {
     return null;
   }
-  const timeMs = times.findLast((time) => time <= requestedTimeMs) ?? firstTimeMs;
+  const timeMs = times.findLast((time) => time <= targetTimeMs) ?? firstTimeMs;
   return {
     timeMs,
     date: getZurichDate(timeMs),

@@ -5,13 +5,14 @@ import { Card } from '@/components/Card';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { EmptyState } from '@/components/states/EmptyState';
-import type { RootScreenProps } from '@/core/navigation/routes';
+import { useAppNavigation } from '@/core/navigation/useAppNavigation';
 
 import { PositionEmagram } from '../components/PositionEmagram';
 import { parseEmagramParams } from '../parseEmagramParams';
 
-export function EmagramScreen({ route, navigation }: RootScreenProps<'Emagram'>) {
+export function EmagramScreen({ route }: { route: { params?: unknown } }) {
   const { t } = useTranslation('emagram');
+  const navigation = useAppNavigation();
   const params = parseEmagramParams(route.params);
   if (params) {
     // Another link replaces the parameters of the open screen. The key then discards the selected hour.

@@ -30,9 +30,12 @@ function useDetailText(forecast: FoehnForecast | undefined): string {
   if (isRunOverdue(forecast, currentHourMs)) {
     return t('summary.overdue');
   }
-  const [episode] = indicator.episodes;
+  const [episode, oppositeEpisode] = indicator.episodes;
   if (!episode) {
     return indicator.isComplete ? t('horizon') : t('summary.incomplete');
+  }
+  if (oppositeEpisode && oppositeEpisode.strength !== 'tendency' && oppositeEpisode.onsetTime < episode.onsetTime) {
+    return t('summary.earlierDirection', { direction: t(`direction.${oppositeEpisode.direction}`) });
   }
   return episode.onsetTime > currentHourMs
     ? t('summary.onset', { time: formatUpcomingTime(episode.onsetTime) })

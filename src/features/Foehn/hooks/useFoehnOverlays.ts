@@ -25,11 +25,13 @@ const IMAGE_NAMES: Record<FoehnLevel, keyof typeof IMAGES> = {
 };
 
 function createFoehnOverlay(forecast: FoehnForecast, t: TFunction<'foehn'>): MapOverlay {
-  const pins = forecast.pairs.flatMap(({ pair, midpoint, indicator }) =>
-    midpoint
-      ? { ...midpoint, id: pair.id, imageName: IMAGE_NAMES[indicator.level], label: formatFoehnTitle(indicator, t) }
-      : [],
-  );
+  const pins = forecast.pairs.flatMap(({ pair, midpoint, indicator }, pairIndex) => {
+    if (!midpoint) {
+      return [];
+    }
+    const label = formatFoehnTitle(indicator, t);
+    return { ...midpoint, id: pair.id, imageName: IMAGE_NAMES[indicator.level], label, isInOverview: pairIndex === 0 };
+  });
   return createLabelledPinOverlay({ id: 'foehnPoints', pins, images: IMAGES, textColor: palette.neutral900 });
 }
 

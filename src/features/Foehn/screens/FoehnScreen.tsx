@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { ForecastSource } from '@/components/forecast/ForecastSource';
 import { OverdueRunNotice } from '@/components/forecast/OverdueRunNotice';
+import { useRunLabel } from '@/components/forecast/runLabels';
 import { IconButton } from '@/components/IconButton';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
@@ -23,15 +24,14 @@ export function FoehnScreen({ route, navigation }: RootScreenProps<'Foehn'>) {
   const { t } = useTranslation('foehn');
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
   const { run, pairForecasts, selectedForecast, measuredPair } = useFoehnScreen(route.params?.pairId);
+  const runLabel = useRunLabel(run);
+  const subtitle = runLabel ? `${t('shortHorizon')} · ${runLabel}` : t('horizon');
   const infoButton = (
     <IconButton icon="info" label={t('explanation.title')} onPress={() => setIsExplanationOpen(true)} />
   );
 
   return (
-    <ScrollScreen
-      isRefreshable
-      header={<ScreenHeader title={t('name')} subtitle={t('horizon')} actions={infoButton} />}
-    >
+    <ScrollScreen isRefreshable header={<ScreenHeader title={t('name')} subtitle={subtitle} actions={infoButton} />}>
       <AsyncPanel
         resource={selectedForecast}
         errorTitle={t('loadFailed')}

@@ -51,7 +51,7 @@ export function OutlookCard({ position, selectedDate, onSelectDate }: OutlookCar
       <AsyncPanel resource={outlook} errorTitle={t('loadFailed')} skeleton={<OutlookSkeleton />}>
         {(forecast) => (
           <>
-            <View role="tablist" style={styles.days}>
+            <View role="tablist" testID="outlook-days" style={styles.days}>
               {selectOutlookDays(forecast, today, OUTLOOK_DAY_COUNT).map((day) => (
                 <OutlookDayColumn
                   key={day.date}

@@ -1,3 +1,4 @@
+import type { IsoDate } from '@favonio/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,8 +25,8 @@ export function OutlookScreen(screenProps: TabScreenProps<'Outlook'>) {
   const location = useOutlookLocation();
   const chooser = useLocationChooser();
   const today = useToday();
-  const [requestedDate, setRequestedDate] = useState(today);
-  const selectedDate = requestedDate < today ? today : requestedDate;
+  const [requestedDate, setRequestedDate] = useState<IsoDate>();
+  const selectedDate = requestedDate && requestedDate > today ? requestedDate : today;
   useLinkedSite(screenProps, chooser.chooseSite);
 
   function renderContent() {

@@ -64,9 +64,8 @@ export function EmagramLabels({ scales: { plot, xScale, yScale }, sounding, conv
   if (dewPointC !== null) {
     labels.push({ text: t('chart.dewPoint'), x: xScale(dewPointC), y: lowerY, side: 'left', fill: colors.infoText });
   }
-  const parcelPoint = convection?.thermalTopM
-    ? convection.parcelPath.at(convection.parcelPath.length * 0.6)
-    : undefined;
+  const parcelPath = convection?.thermalTopM ? convection.parcelPath : [];
+  const parcelPoint = parcelPath[Math.floor(parcelPath.length / 2)];
   if (parcelPoint) {
     labels.push({
       ...defaults,

@@ -11,7 +11,7 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 import { useToday } from '@/hooks/useToday';
 
 export const DAY_AXIS_HEIGHT = 22;
-const MIN_LABEL_WIDTH = 30;
+const MIN_LABEL_WIDTH = 26;
 
 interface DayAxisProps {
   plot: PlotArea;
