@@ -3,10 +3,11 @@ import { scaleLinear } from 'd3-scale';
 import { useMemo } from 'react';
 import { G, Line } from 'react-native-svg';
 
+import { typography } from '@/constants/typography';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
-import { ChartText } from './ChartText';
+import { ChartText, estimateTextWidth } from './ChartText';
 import { createTimeTicks } from './createTimeTicks';
 import type { PlotArea } from './PlotArea';
 
@@ -14,7 +15,7 @@ export const TIME_AXIS_HEIGHT = 22;
 const TICK_LENGTH = 4;
 const LABEL_OFFSET_Y = 14;
 const HALF_LABEL_WIDTH = 15;
-const END_LABEL_WIDTH = 38;
+const END_LABEL_GAP = 8;
 
 interface TimeAxisProps {
   plot: PlotArea;
@@ -38,7 +39,8 @@ export function TimeAxis({ plot, startMs, endMs, stepMs, endLabel }: TimeAxisPro
     [startMs, endMs, stepMs, formatTime],
   );
   const xScale = scaleLinear([startMs, endMs], [plot.left, plot.right]);
-  const maxTickX = plot.right - HALF_LABEL_WIDTH - (endLabel === undefined ? 0 : END_LABEL_WIDTH);
+  const endLabelWidth = endLabel ? estimateTextWidth(endLabel, typography.axisLabel.fontSize) + END_LABEL_GAP : 0;
+  const maxTickX = plot.right - HALF_LABEL_WIDTH - endLabelWidth;
   const visibleTicks = ticks.map((tick) => ({ ...tick, x: xScale(tick.timeMs) })).filter(({ x }) => x <= maxTickX);
   const labelY = plot.bottom + LABEL_OFFSET_Y;
 

@@ -3,20 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
 import { Metric } from '@/components/Metric';
 import { Row } from '@/components/Row';
-import { LoadingState } from '@/components/states/LoadingState';
-import { Skeleton } from '@/components/states/Skeleton';
-import { Touchable } from '@/components/Touchable';
-import { spacing } from '@/constants/layout';
+import { SummaryTile } from '@/components/SummaryTile';
 import { thresholdLevelStyles } from '@/constants/thresholdLevelStyles';
-import type { Resource } from '@/core/cache/Resource';
 import { useAppNavigation } from '@/core/navigation/useAppNavigation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { MISSING_VALUE } from '@/utils/formatNumbers';
 
-import { usePressureDifferences, type MeasuredPair } from '../hooks/usePressureDifferences';
+import { usePressureDifferences } from '../hooks/usePressureDifferences';
 import { formatDifference, formatSubtraction } from '../pairTexts';
 import { PairSparkline } from './PairSparkline';
 
@@ -50,48 +45,28 @@ function MissingValue({ reason }: { reason: string }) {
   );
 }
 
-function MainPairValue({ measuredPairs: { data, status } }: { measuredPairs: Resource<MeasuredPair[]> }) {
-  const { t } = useTranslation('pressure');
-  const mainPair = data?.[0];
-  if (mainPair?.measurement.status === 'current') {
-    return <CurrentValue pair={mainPair.pair} measurement={mainPair.measurement} />;
-  }
-  if (status === 'loading') {
-    return (
-      <LoadingState>
-        <Skeleton width="65%" height={24} />
-        <Skeleton width="90%" height={12} />
-      </LoadingState>
-    );
-  }
-  return <MissingValue reason={t(mainPair ? 'stale.label' : 'unavailable')} />;
-}
-
 /** The main pair's measured difference, for the map's bottom card. */
 export function MainPairSummary() {
   const { t } = useTranslation('pressure');
   const navigation = useAppNavigation();
-  const { measuredPairs } = usePressureDifferences();
-  const names = measuredPairs.data?.[0]?.measurement.names;
+  const { data, status } = usePressureDifferences().measuredPairs;
+  const mainPair = data?.[0];
   return (
-    <Touchable
+    <SummaryTile
+      title={mainPair ? formatSubtraction(mainPair.measurement.names) : t('shortTitle')}
+      isLoading={status === 'loading'}
       accessibilityHint={t('openHint')}
-      style={styles.summary}
       onPress={() => navigation.navigate('PressureDifferences')}
     >
-      <Row gap="xs">
-        <AppText variant="overline" color="textSecondary" style={styles.title}>
-          {names ? formatSubtraction(names) : t('shortTitle')}
-        </AppText>
-        <Icon name="chevron-right" size={16} color="textSecondary" />
-      </Row>
-      <MainPairValue measuredPairs={measuredPairs} />
-    </Touchable>
+      {mainPair?.measurement.status === 'current' ? (
+        <CurrentValue pair={mainPair.pair} measurement={mainPair.measurement} />
+      ) : (
+        <MissingValue reason={t(mainPair ? 'stale.label' : 'unavailable')} />
+      )}
+    </SummaryTile>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, gap: 2, paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.md },
-  title: { flex: 1 },
   valueRow: { overflow: 'hidden' },
 });

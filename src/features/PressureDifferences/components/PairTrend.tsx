@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AsyncPanel } from '@/components/states/AsyncPanel';
 import { Skeleton } from '@/components/states/Skeleton';
 import type { ColorToken } from '@/constants/colors';
+import { omitOfflineLabel } from '@/features/Sites/omitOfflineLabel';
 
 import { usePairTrend } from '../hooks/usePairTrend';
 import { PairNote } from './PairNote';
@@ -14,15 +15,13 @@ import { PairTrendChart, TREND_CHART_HEIGHT } from './PairTrendChart';
 export const PairTrend = memo(function PairTrend({ pair, color }: { pair: StationPair; color: ColorToken }) {
   const { t } = useTranslation('pressure');
   const trend = usePairTrend(pair);
-  const isOffline = trend.status === 'offline';
 
-  if (isOffline && !trend.data) {
+  if (trend.status === 'offline' && !trend.data) {
     return <PairNote icon="wifi-off" text={t('trend.notStored')} />;
   }
   return (
     <AsyncPanel
-      // The screen has one offline label for all cards.
-      resource={isOffline ? { ...trend, status: 'ready' } : trend}
+      resource={omitOfflineLabel(trend)}
       errorTitle={t('errors.trend')}
       skeleton={<Skeleton height={TREND_CHART_HEIGHT} />}
       empty={<PairNote icon="activity" text={t('trend.empty')} />}

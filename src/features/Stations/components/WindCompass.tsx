@@ -13,6 +13,7 @@ import Svg, { Circle, G, Line } from 'react-native-svg';
 
 import { ChartText } from '@/components/charts/ChartText';
 import { UNKNOWN_WIND, WindArrowShape } from '@/components/wind/WindArrow';
+import { palette } from '@/constants/colors';
 import { getWindColors } from '@/constants/windScale';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -70,7 +71,6 @@ function CompassDial() {
 
 /** One dot per reading where its wind came from. Newer dots lie further inside, so a steady wind does not hide them. */
 function DirectionDots({ readings }: { readings: Reading[] }) {
-  const colors = useThemeColors();
   return readings.map(({ time, dirDeg, windKmh }, readingIndex) => {
     if (dirDeg === null) {
       return null;
@@ -79,7 +79,7 @@ function DirectionDots({ readings }: { readings: Reading[] }) {
     const radius = interpolateLinear(OUTER_RADIUS - DOT_RADIUS, INNER_RADIUS + DOT_RADIUS, recency);
     const [x, y] = pointRadial(dirDeg * RADIANS_PER_DEGREE, radius);
     const { fill } = getWindColors(windKmh, 'mean');
-    return <Circle key={time} cx={x} cy={y} r={DOT_RADIUS} fill={fill} stroke={colors.textPrimary} />;
+    return <Circle key={time} cx={x} cy={y} r={DOT_RADIUS} fill={fill} stroke={palette.neutral950} />;
   });
 }
 

@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Row } from '@/components/Row';
 import { UNKNOWN_WIND } from '@/components/wind/WindArrow';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatNumber } from '@/utils/formatNumbers';
+
+/** More digits do not fit beside the compass at the regular size. */
+const MAX_REGULAR_DIGIT_COUNT = 4;
 
 /** The large mean and gust figures, and the direction in words. */
 export function WindReadout({ reading, isStale }: { reading: Reading | null; isStale: boolean }) {
@@ -15,6 +19,7 @@ export function WindReadout({ reading, isStale }: { reading: Reading | null; isS
   const color = isStale ? 'textSecondary' : 'textPrimary';
   const mean = formatNumber(windKmh);
   const gust = formatNumber(gustKmh);
+  const figureStyles = mean.length + gust.length > MAX_REGULAR_DIGIT_COUNT ? compactFigureStyles : regularFigureStyles;
   return (
     <>
       <AppText variant="overline" color="textSecondary">
@@ -23,22 +28,14 @@ export function WindReadout({ reading, isStale }: { reading: Reading | null; isS
           {' · km/h'}
         </AppText>
       </AppText>
-      <AppText
-        variant="display"
-        color={color}
-        aria-label={t('wind.speedLabel', { mean, gust })}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.mean}
-      >
-        {mean}
-        <AppText variant="display" weight="regular" color="textSecondary" style={styles.gust}>
-          /
+      <Row accessible aria-label={t('wind.speedLabel', { mean, gust })} align="baseline" gap="xs">
+        <AppText variant="display" color={color} allowFontScaling={false} style={figureStyles.mean}>
+          {mean}
         </AppText>
-        <AppText variant="display" color={color} style={styles.gust}>
-          {gust}
+        <AppText variant="display" color={color} allowFontScaling={false} style={figureStyles.gust}>
+          {`/${gust}`}
         </AppText>
-      </AppText>
+      </Row>
       <AppText variant="titleSmall" color={color}>
         {dirDeg === null ? t('wind.noDirection') : t('wind.from', { direction: formatDirection(dirDeg), dirDeg })}
       </AppText>
@@ -48,6 +45,14 @@ export function WindReadout({ reading, isStale }: { reading: Reading | null; isS
 
 const styles = StyleSheet.create({
   unit: { textTransform: 'none' },
+});
+
+const regularFigureStyles = StyleSheet.create({
   mean: { letterSpacing: -2 },
-  gust: { fontSize: 42, letterSpacing: -1 },
+  gust: { fontSize: 42, lineHeight: 48, letterSpacing: -1 },
+});
+
+const compactFigureStyles = StyleSheet.create({
+  mean: { fontSize: 50, letterSpacing: -2 },
+  gust: { fontSize: 32, lineHeight: 38, letterSpacing: -1 },
 });

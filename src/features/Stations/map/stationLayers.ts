@@ -53,7 +53,7 @@ export const STATION_LAYERS: MapLayer[] = [
   {
     id: 'stations-disc',
     type: 'circle',
-    slot: 'stations',
+    slot: 'windArrows',
     filter: ['all', IS_VISIBLE, ['!', HAS_DIRECTION]],
     paint: {
       'circle-radius': 8,
@@ -65,7 +65,7 @@ export const STATION_LAYERS: MapLayer[] = [
   {
     id: 'stations-arrow',
     type: 'symbol',
-    slot: 'stations',
+    slot: 'windArrows',
     filter: ['all', IS_VISIBLE, HAS_DIRECTION],
     layout: {
       'icon-image': ['get', 'arrowImage'],
@@ -77,7 +77,7 @@ export const STATION_LAYERS: MapLayer[] = [
   {
     id: 'stations-gust',
     type: 'circle',
-    slot: 'stations',
+    slot: 'windArrows',
     filter: ['all', IS_VISIBLE, ['has', 'gustColor']],
     paint: {
       'circle-radius': 2.7,

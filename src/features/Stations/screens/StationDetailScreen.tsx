@@ -9,6 +9,7 @@ import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { ShareButton } from '@/components/ShareButton';
 import { AsyncPanel } from '@/components/states/AsyncPanel';
 import { EmptyState } from '@/components/states/EmptyState';
+import { mergeResourceStates } from '@/core/cache/Resource';
 import { useStation, useStationHistory, useStationSources } from '@/core/models/Station/Station';
 import { createDeepLink } from '@/core/navigation/deepLinks';
 import type { RootScreenProps } from '@/core/navigation/routes';
@@ -39,6 +40,7 @@ export function StationDetailScreen({ route }: RootScreenProps<'StationDetail'>)
   const history = useStationHistory(route.params.stationId);
   const station = stationResource.data;
   const source = useStationSources().data?.find(({ id }) => id === station?.source);
+  const refetchScreen = mergeResourceStates([stationResource, history]).refetch;
 
   const header = (
     <ScreenHeader
@@ -56,7 +58,7 @@ export function StationDetailScreen({ route }: RootScreenProps<'StationDetail'>)
   return (
     <ScrollScreen header={header} isRefreshable>
       <AsyncPanel
-        resource={stationResource}
+        resource={{ ...stationResource, refetch: refetchScreen }}
         errorTitle={t('errors.readings')}
         skeleton={<StationDetailSkeleton />}
         empty={notFound}

@@ -11,6 +11,7 @@ import { AsyncPanel } from '@/components/states/AsyncPanel';
 import { Skeleton } from '@/components/states/Skeleton';
 import type { Resource } from '@/core/cache/Resource';
 import { useDerivedResource } from '@/core/cache/useDerivedResource';
+import { omitOfflineLabel } from '@/features/Sites/omitOfflineLabel';
 
 import { HistoryChart } from './HistoryChart';
 
@@ -35,7 +36,7 @@ export function HistoryCard({ history }: { history: Resource<Reading[]> }) {
         />
       </SectionHeader>
       <AsyncPanel
-        resource={periodReadings}
+        resource={omitOfflineLabel(periodReadings)}
         errorTitle={t('errors.history')}
         skeleton={<Skeleton height={260} />}
         empty={<AppText color="textSecondary">{t('history.empty')}</AppText>}

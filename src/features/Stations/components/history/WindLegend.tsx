@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import Svg, { Line } from 'react-native-svg';
+import { Line } from 'react-native-svg';
 
-import { AppText } from '@/components/AppText';
+import { LegendEntry } from '@/components/charts/LegendEntry';
 import { Row } from '@/components/Row';
 import { useThemeColors } from '@/hooks/useThemeColors';
-
-const SAMPLE_WIDTH = 16;
 
 const LEGEND_ITEMS = [
   { measure: 'mean', color: 'textPrimary', dashPattern: undefined },
@@ -18,21 +16,9 @@ export function WindLegend() {
   return (
     <Row gap="lg" justify="center" isWrapping aria-hidden>
       {LEGEND_ITEMS.map(({ measure, color, dashPattern }) => (
-        <Row key={measure}>
-          <Svg width={SAMPLE_WIDTH} height={2}>
-            <Line
-              x2={SAMPLE_WIDTH}
-              y1={1}
-              y2={1}
-              stroke={colors[color]}
-              strokeWidth={2}
-              strokeDasharray={dashPattern}
-            />
-          </Svg>
-          <AppText variant="caption" color="textSecondary">
-            {t(`wind.${measure}`)}
-          </AppText>
-        </Row>
+        <LegendEntry key={measure} label={t(`wind.${measure}`)}>
+          <Line x2={16} y1={6} y2={6} stroke={colors[color]} strokeWidth={2} strokeDasharray={dashPattern} />
+        </LegendEntry>
       ))}
     </Row>
   );
