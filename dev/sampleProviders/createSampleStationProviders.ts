@@ -10,6 +10,8 @@ import { SAMPLE_CREDIT, type SampleContext } from './SampleContext';
 
 const STEP_MS = 10 * MINUTE_MS;
 
+type StationContext = Pick<SampleContext, 'clock' | 'weather'>;
+
 const sampleStationSchema = stationSchema.omit({ source: true }).extend({
   /** Absent if the station has no barometer. */
   pressure: z.enum(PRESSURE_REDUCTIONS).optional(),
@@ -19,7 +21,7 @@ const sampleStationSchema = stationSchema.omit({ source: true }).extend({
 });
 type SampleStation = z.infer<typeof sampleStationSchema>;
 
-function createSampleReading({ weather }: SampleContext, station: SampleStation, time: number): Reading | null {
+function createSampleReading({ weather }: StationContext, station: SampleStation, time: number): Reading | null {
   const column = weather.getColumn(station, time);
   const surface = column.getSurface(station.altitudeM ?? 0);
   const pressureHpa = station.pressure ? column.seaLevelPressureHpa : null;
@@ -42,7 +44,7 @@ function floorToStep(timeMs: number): number {
 }
 
 /** One source with stations of several real networks, under their real ids. */
-export function createSampleStationProviders(context: SampleContext): StationProvider[] {
+export function createSampleStationProviders(context: StationContext): StationProvider[] {
   const source = { id: 'sample', name: SAMPLE_CREDIT.text, credit: SAMPLE_CREDIT };
   const sampleStations = z.array(sampleStationSchema).parse(sampleStationsJson);
 
