@@ -4,6 +4,9 @@ import type { MapLayer, MapOverlay, MapSource } from '@/components/map/MapOverla
 
 import { IS_LABEL_POINT, ZONE_LABEL_HALO, ZONE_LABEL_LAYOUT, ZONE_OUTLINE_WIDTH } from './zoneStyle';
 
+/** Below this zoom the map shows the whole country, which hundreds of outlines would hide. */
+export const MIN_AIRSPACE_ZOOM = 7;
+
 const INNER_BAND_WIDTH = 4.5;
 const MIN_LABEL_ZOOM = 9;
 
@@ -14,9 +17,8 @@ const IS_CONDITIONAL: ExpressionSpecification = ['==', ['get', 'isConditional'],
 /** From here on, the centre of a zone is often outside the viewport. */
 const IS_CLOSE_ZOOM: ExpressionSpecification = ['>=', ['zoom'], 11];
 
-/** Fades in above the zoom that shows the whole country, where hundreds of outlines would hide the map. */
 function createZoomOpacity(opacity: number): ExpressionSpecification {
-  return ['interpolate', ['linear'], ['zoom'], 6.5, 0, 7.5, opacity];
+  return ['interpolate', ['linear'], ['zoom'], MIN_AIRSPACE_ZOOM - 0.5, 0, MIN_AIRSPACE_ZOOM + 0.5, opacity];
 }
 
 function createShapeLayers(isVisible: ExpressionSpecification): MapLayer[] {

@@ -1,5 +1,5 @@
 import type { Obstacle } from '@favonio/domain';
-import type { Feature } from 'geojson';
+import type { Feature, MultiLineString, MultiPoint } from 'geojson';
 
 import type { MapLayer, MapOverlay } from '@/components/map/MapOverlay';
 import { airspaceColors } from '@/constants/airspaceColors';
@@ -49,10 +49,11 @@ export function createObstacleOverlay(obstacles: Obstacle[]): MapOverlay {
   const paths = obstacles.map((obstacle) => obstacle.path);
   const spans = paths.filter((path) => path.length > 1);
   const points = paths.filter((path) => path.length === 1).flat();
-  const features: Feature[] = [
+  const allFeatures: Feature<MultiLineString | MultiPoint>[] = [
     { type: 'Feature', properties: { id: 'spans' }, geometry: { type: 'MultiLineString', coordinates: spans } },
     { type: 'Feature', properties: { id: 'points' }, geometry: { type: 'MultiPoint', coordinates: points } },
   ];
+  const features = allFeatures.filter(({ geometry }) => geometry.coordinates.length > 0);
   return {
     id: 'obstacles',
     source: { type: 'geojson', data: { type: 'FeatureCollection', features } },
