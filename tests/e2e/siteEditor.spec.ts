@@ -17,7 +17,7 @@ import { getAccessResult } from '@tests/rules/support/getAccessResult';
 import { createTestSite } from '@tests/support/fixtures/createTestSite';
 
 import { createTemporaryMember } from './support/createTemporaryMember';
-import { openMapAt, queryRenderedFeatures } from './support/mapHelpers';
+import { moveMapTo, openMapAt, queryRenderedFeatures } from './support/mapHelpers';
 import { signIn } from './support/signIn';
 import { signInWithRole } from './support/signInWithRole';
 import { stackFirestore } from './support/stackFirestore';
@@ -55,8 +55,12 @@ test.afterEach(async () => {
 
 test('Acceptance check 3: an editor creates a take-off once it has an orientation', async ({ page }) => {
   await signInWithRole(page, 'editor');
-  await openMapAt(page, SITE_POSITION);
+  await openMapAt(page, { lat: 46.64, lon: 7.87 });
   await page.getByRole('button', { name: 'New site' }).click();
+  await page.getByRole('button', { name: 'Pick on map' }).click();
+  await moveMapTo(page, SITE_POSITION, 11);
+  await page.getByRole('button', { name: 'Use this position' }).click();
+  await expect(page.getByLabel('Latitude')).toHaveValue('46.628');
   await page.getByRole('textbox', { name: 'Name' }).fill(SITE_NAME);
   await page.getByRole('button', { name: 'Use height' }).click();
 

@@ -15,7 +15,6 @@ export function useOnlineMutation<Variables = void, Result = void>(
   const { network } = useServices();
   return useMutation({
     networkMode: 'always',
-    gcTime: 0,
     mutationFn: async (variables: Variables) => {
       if (!network.isOnline()) {
         throw new OfflineWriteError();

@@ -25,7 +25,7 @@ export function usePushMessages(): void {
     showToast({
       message: t(type, { siteName }),
       icon: MESSAGE_ICONS[type],
-      action: { label: t('openSite'), onPress: () => navigation.navigate('SiteDetail', { siteId }) },
+      action: { label: t('openSite'), isDefault: true, onPress: () => navigation.navigate('SiteDetail', { siteId }) },
     });
   });
 

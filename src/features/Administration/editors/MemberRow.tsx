@@ -20,8 +20,7 @@ export function MemberRow({ member, onPress }: MemberRowProps) {
   return (
     <ListRow
       title={formatFullName(member)}
-      subtitle={isEditor ? clubNames.join(', ') : otherRoleText}
-      detail={formatMemberNo(member.memberNo)}
+      subtitle={`${formatMemberNo(member.memberNo)} · ${isEditor ? clubNames.join(', ') : otherRoleText}`}
       leading={
         <IconDisc background={isEditor ? 'primary' : 'surfaceMuted'}>
           <AppText

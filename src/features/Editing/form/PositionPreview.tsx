@@ -1,7 +1,7 @@
 import { COUNTRY_BOUNDS, type Position } from '@favonio/domain';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { MapAttribution } from '@/components/map/MapAttribution';
@@ -12,7 +12,7 @@ import { useServices } from '@/core/services/ServicesContext';
 import { Crosshair } from '@/features/LiveMap/components/Crosshair';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
-const PREVIEW_ZOOM = 13;
+const PREVIEW_ZOOM = 11;
 const PREVIEW_HEIGHT = 168;
 
 interface PositionPreviewProps {
@@ -38,7 +38,8 @@ export function PositionPreview({ position, onPick }: PositionPreviewProps) {
 
   return (
     <>
-      <View style={styles.frame}>
+      {/* Screen readers use the button below. */}
+      <Pressable accessible={false} onPress={onPick} style={styles.frame}>
         <MapView
           ref={mapRef}
           testID="position-preview-map"
@@ -49,7 +50,7 @@ export function PositionPreview({ position, onPick }: PositionPreviewProps) {
         />
         {position && <Crosshair />}
         <MapAttribution />
-      </View>
+      </Pressable>
       <Button label={t('position.pick')} icon="crosshair" variant="secondary" onPress={onPick} />
     </>
   );
@@ -65,6 +66,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,
     backgroundColor: colors.surfaceMuted,
-    pointerEvents: 'none',
+    pointerEvents: 'box-only',
   },
 }));

@@ -1,9 +1,8 @@
 import { SECOND_MS } from '@favonio/domain';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { PushMessage } from '@/core/services/PushService';
 import { advanceTime, flushUpdates } from '@tests/support/app/advanceTime';
-import { pressButton } from '@tests/support/app/controlActions';
 import { createTestServices } from '@tests/support/app/createTestServices';
 import { renderScreen } from '@tests/support/app/renderWithServices';
 
@@ -29,10 +28,11 @@ describe('usePushMessages', () => {
     expect(services.push.isRegistered).toBe(true);
   });
 
-  it('opens the site of a message', async () => {
+  it('opens the site when a message is tapped', async () => {
     const { getCurrentRoute } = await renderMessages('siteClosed');
 
-    await pressButton('View');
+    fireEvent.press(screen.getByText('Niesen is now closed'));
+    await flushUpdates();
 
     expect(getCurrentRoute()).toMatchObject({ name: 'SiteDetail', params: { siteId: 'niesen' } });
   });
