@@ -4,6 +4,7 @@ import { getMapCamera, openMapAt, pressMap, queryRenderedFeatures, waitForMapIdl
 import { setConnection } from './support/setConnection';
 
 const SCHYNIGE_PLATTE = { lat: 46.6612, lon: 7.8935 };
+const SCHYNIGE_PLATTE_CAMERA = { lat: expect.closeTo(46.6612, 4), lon: expect.closeTo(7.8935, 4), zoom: 11.5 };
 
 async function waitForSchynigePlattePin(page: Page): Promise<void> {
   await expect
@@ -34,11 +35,7 @@ test('layers and camera survive a restart without a connection', async ({ page }
   await page.reload();
   await waitForMapIdle(page);
 
-  expect(await getMapCamera(page)).toEqual({
-    lat: expect.closeTo(46.6612, 4),
-    lon: expect.closeTo(7.8935, 4),
-    zoom: 11.5,
-  });
+  expect(await getMapCamera(page)).toEqual(SCHYNIGE_PLATTE_CAMERA);
   await waitForSchynigePlattePin(page);
   await page.getByRole('button', { name: 'Map layers' }).click();
   await expect(page.getByRole('switch', { name: 'Stations' })).not.toBeChecked();
@@ -54,6 +51,17 @@ test('a pilot finds a site, taps its pin and opens its club', async ({ page }) =
   await page.getByRole('button', { name: 'Gleitschirmclub Wolkenleiter' }).click();
 
   await expect(page.getByRole('heading', { name: 'Gleitschirmclub Wolkenleiter' })).toBeVisible();
+});
+
+test('"Show on map" leads from a search result back to the map at that site', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('searchbox').fill('schynige');
+  await page.getByRole('button', { name: /^Schynige Platte Take-off/ }).click();
+
+  await page.getByRole('button', { name: 'Show on map' }).click();
+
+  await expect(page.getByRole('button', { name: 'Map layers' })).toBeVisible();
+  await expect.poll(() => getMapCamera(page)).toEqual(SCHYNIGE_PLATTE_CAMERA);
 });
 
 test('holding the pointer on the map opens the airspace sheet', async ({ page }) => {

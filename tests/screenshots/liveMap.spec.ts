@@ -31,7 +31,8 @@ defineScreenshot('live-map-offline-without-copy', async ({ page }) => {
 
 defineScreenshot('live-map-loading', async ({ page }) => {
   await page.route(/\/api\//, () => {});
-  await openMapAt(page, INTERLAKEN, 9.2);
+  await page.goto('/');
+  await page.getByRole('status').first().waitFor();
 });
 
 defineScreenshot('live-map-error', async ({ page }) => {

@@ -4,7 +4,7 @@ import type { Map } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type CSSProperties } from 'react';
 
 import { BACKGROUND_LAYER_ID, getBackgroundColor } from '@/components/map/mapStyle';
-import type { MapViewProps } from '@/components/map/MapViewProps';
+import type { CameraTarget, MapViewProps } from '@/components/map/MapViewProps';
 import { useServices } from '@/core/services/ServicesContext';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useIsDarkTheme } from '@/hooks/useThemeColors';
@@ -21,10 +21,10 @@ export function PreviewMapView({ ref, ...props }: MapViewProps) {
   const backgroundColor = getBackgroundColor(useIsDarkTheme());
   const containerRef = useRef<HTMLDivElement>(null);
   const [loadedMap, setLoadedMap] = useState<Map | null>(null);
-  const [cameraTarget, setCameraTarget] = useState<MapViewProps['initialCamera'] | null>(null);
+  const [cameraTarget, setCameraTarget] = useState<CameraTarget | null>(null);
   const [isIdle, setIsIdle] = useState(false);
   const areOverlaysMounted = usePreviewOverlays(loadedMap, props.overlays);
-  const getProps = useEffectEvent(() => ({ ...props, initialCamera: cameraTarget ?? props.initialCamera }));
+  const getProps = useEffectEvent(() => props);
 
   // A hidden screen has no size in a browser, so the camera could not fit any bounds.
   const isVisible = useIsScreenVisible();

@@ -15,5 +15,6 @@ const mapCreditQuery = createApiQuery({
 /** Credits the base map, followed by the sources of the layers above it. */
 export function MapAttribution({ additionalCredits = [] }: { additionalCredits?: string[] }) {
   const baseMapCredit = useCachedQuery(mapCreditQuery).data ?? TILE_LAYERS.nationalMap.credit;
-  return <MapCaption text={[baseMapCredit.text, ...additionalCredits].join(' · ')} />;
+  const otherCredits = additionalCredits.filter((text) => !baseMapCredit.text.includes(text));
+  return <MapCaption text={[baseMapCredit.text, ...otherCredits].join(' · ')} />;
 }

@@ -10,7 +10,7 @@ import type {
 import type { FeatureCollection } from 'geojson';
 import type { ImageRequireSource } from 'react-native';
 
-/** The drawing order, bottom first. It holds whatever the order in which overlays are mounted. */
+/** The drawing order, bottom first, whatever the order in which overlays are mounted. Upper symbols win a collision. */
 export const MAP_SLOTS = [
   'baseMap',
   'chart',

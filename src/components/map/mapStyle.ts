@@ -6,7 +6,7 @@ export const BACKGROUND_LAYER_ID = 'background';
 
 /** Shows where no tile is available. It matches the base map's paper colour, which the dark theme dims. */
 export function getBackgroundColor(isDarkTheme: boolean): string {
-  return isDarkTheme ? '#9B9C96' : '#F3F4EE';
+  return isDarkTheme ? '#9E9E94' : '#F5F5EB';
 }
 
 /** The invisible layer below which a slot's layers are inserted. */

@@ -78,6 +78,14 @@ describe('layer sheet', () => {
     expect(screen.getByLabelText('Airspace below')).toHaveAccessibilityValue({ text: 'All' });
   });
 
+  it('says that airspace needs a closer zoom than the whole country', async () => {
+    await renderLiveMap();
+
+    await moveMap({ zoom: 6 });
+
+    expect(screen.getByText('Zoom in to see airspace')).toBeOnTheScreen();
+  });
+
   it('says that obstacles need a closer zoom', async () => {
     await renderLiveMap();
 

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { MapAttribution } from '@/components/map/MapAttribution';
-import { MapCaption } from '@/components/map/MapCaption';
 import { useToast } from '@/components/overlays/useToast';
 import { Row } from '@/components/Row';
 import { spacing } from '@/constants/layout';
@@ -14,6 +13,7 @@ import type { LiveMapCamera } from '../hooks/useLiveMapCamera';
 import { useLayerStore, type LayerSettings } from '../stores/layerStore';
 import { CompassButton } from './CompassButton';
 import { LocateButton } from './LocateButton';
+import { AirspaceCaption } from './status/AirspaceCaption';
 
 interface MapControlsProps {
   camera: LiveMapCamera;
@@ -44,9 +44,7 @@ export function MapControls({ camera, onOpenLayers, onLocate }: MapControlsProps
   return (
     <Row align="flex-end" style={styles.controls}>
       <View style={styles.captions}>
-        {settings.airspace && settings.airspaceBelowM !== null && (
-          <MapCaption text={`${t('airspaceBelow.label')} ${settings.airspaceBelowM} m`} />
-        )}
+        {viewport && <AirspaceCaption zoom={viewport.zoom} />}
         <MapAttribution additionalCredits={listLayerCredits(settings)} />
       </View>
       <View style={styles.buttons}>

@@ -21,6 +21,7 @@ import { useLiveMapCamera } from '../hooks/useLiveMapCamera';
 import { useLiveMapOverlays } from '../hooks/useLiveMapOverlays';
 import { useMapLayers } from '../hooks/useMapLayers';
 import { useOpenMapFeature } from '../hooks/useOpenMapFeature';
+import { useRoutePosition } from '../hooks/useRoutePosition';
 import { ZOOM_LIMITS } from '../map/cameraLimits';
 
 export function LiveMapScreen(screenProps: TabScreenProps<'LiveMap'>) {
@@ -28,15 +29,24 @@ export function LiveMapScreen(screenProps: TabScreenProps<'LiveMap'>) {
   const { MapView } = useServices();
   // Sheets render in a portal, so they would stay above a screen that is pushed.
   const isFocused = useIsFocused();
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [searchQuery, setSearchQuery] = useState<string | null>(null);
+  const isSearchOpen = searchQuery !== null;
   const [isLayerSheetOpen, setIsLayerSheetOpen] = useState(false);
   const [userPosition, setUserPosition] = useState<Position | null>(null);
-  const { mapRef, initialCamera, handleViewportChange, camera } = useLiveMapCamera(screenProps);
+  const { mapRef, initialCamera, handleViewportChange, camera } = useLiveMapCamera();
   const { viewport } = camera;
   const { queryPosition, openQuery, closeQuery } = useAirspaceQuery(camera);
   const layers = useMapLayers(viewport);
   const overlays = useLiveMapOverlays(layers, { userPosition, queryPosition });
   const openMapFeature = useOpenMapFeature();
+
+  function showOnMap(position: Position) {
+    setSearchQuery(null);
+    closeQuery();
+    camera.showPosition(position);
+  }
+
+  useRoutePosition(screenProps, showOnMap);
 
   function queryMapCenter() {
     setIsLayerSheetOpen(false);
@@ -65,10 +75,10 @@ export function LiveMapScreen(screenProps: TabScreenProps<'LiveMap'>) {
       <StatusBarScrim />
       {queryPosition === null && (
         <MapSearch
-          isOpen={isSearchOpen}
+          query={searchQuery}
           center={viewport?.center}
-          onOpenChange={setIsSearchOpen}
-          onShowOnMap={camera.showPosition}
+          onQueryChange={setSearchQuery}
+          onShowOnMap={showOnMap}
         />
       )}
       {queryPosition === null && !isSearchOpen && (

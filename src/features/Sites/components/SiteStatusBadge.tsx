@@ -7,5 +7,6 @@ import { siteStatusStyles } from '../siteStatusStyles';
 
 export function SiteStatusBadge({ status }: { status: SiteStatus }) {
   const { t } = useTranslation('sites');
-  return <Badge label={t(`status.${status}`)} {...siteStatusStyles[status]} />;
+  const { tone, icon } = siteStatusStyles[status];
+  return <Badge label={t(`status.${status}`)} tone={tone} icon={icon} />;
 }

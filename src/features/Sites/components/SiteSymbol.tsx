@@ -3,17 +3,18 @@ import type { Site } from '@favonio/domain';
 import { Icon } from '@/components/Icon';
 import { IconDisc } from '@/components/IconDisc';
 
+import { siteStatusStyles } from '../siteStatusStyles';
 import { OrientationRose } from './OrientationRose';
 
 /** A take-off's small rose or a landing's flag, grey if the site is out of use. */
 export function SiteSymbol({ site }: { site: Site }) {
-  const isClosed = site.status === 'closed' || site.status === 'retired';
+  const { isOutOfUse } = siteStatusStyles[site.status];
   if (site.type === 'takeoff') {
-    return <OrientationRose variant="small" orientations={site.orientations} isClosed={isClosed} />;
+    return <OrientationRose variant="small" orientations={site.orientations} isClosed={isOutOfUse} />;
   }
   return (
-    <IconDisc background={isClosed ? 'surfaceMuted' : 'infoContainer'}>
-      <Icon name="flag" color={isClosed ? 'textSecondary' : 'infoText'} />
+    <IconDisc background={isOutOfUse ? 'surfaceMuted' : 'infoContainer'}>
+      <Icon name="flag" color={isOutOfUse ? 'textSecondary' : 'infoText'} />
     </IconDisc>
   );
 }

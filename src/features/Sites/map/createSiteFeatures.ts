@@ -3,6 +3,7 @@ import type { FeatureCollection, Point } from 'geojson';
 
 import { createPointFeature } from '@/components/map/mapCoordinates';
 
+import { siteStatusStyles } from '../siteStatusStyles';
 import type { SiteImageName } from './siteImages';
 
 const OPEN_IMAGES = { takeoff: 'takeoffPin', landing: 'landingPin', wedge: 'wedge' } as const;
@@ -17,17 +18,15 @@ type SiteProperties = Partial<Record<Orientation | 'badge', SiteImageName>> & {
 };
 
 function createProperties(site: Site, hasNotice: boolean): SiteProperties {
-  const isClosed = site.status === 'closed' || site.status === 'retired';
-  const images = isClosed ? CLOSED_IMAGES : OPEN_IMAGES;
+  const { isOutOfUse, pinBadge } = siteStatusStyles[site.status];
+  const images = isOutOfUse ? CLOSED_IMAGES : OPEN_IMAGES;
   const properties: SiteProperties = { id: site.id, name: site.name, siteType: site.type, pin: images[site.type] };
 
   for (const orientation of site.type === 'takeoff' ? site.orientations : []) {
     properties[orientation] = images.wedge;
   }
-  if (isClosed) {
-    properties.badge = 'closedBadge';
-  } else if (site.status === 'restricted') {
-    properties.badge = 'restrictedBadge';
+  if (pinBadge) {
+    properties.badge = pinBadge;
   } else if (hasNotice) {
     properties.badge = 'noticeBadge';
   }

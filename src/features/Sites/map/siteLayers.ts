@@ -102,7 +102,7 @@ const badgeLayer: MapLayer = {
 const clusterLayer: MapLayer = {
   id: 'sites-cluster',
   type: 'symbol',
-  slot: 'sites',
+  slot: 'badges',
   filter: ['has', 'point_count'],
   layout: {
     'icon-image': 'clusterPin',

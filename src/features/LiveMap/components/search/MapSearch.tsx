@@ -1,5 +1,5 @@
 import type { Position } from '@favonio/domain';
-import { useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,33 +16,30 @@ import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { SearchResults } from './SearchResults';
 
 interface MapSearchProps {
-  isOpen: boolean;
+  /** Null while the search is closed. */
+  query: string | null;
   center: Position | undefined;
-  onOpenChange: (isOpen: boolean) => void;
+  onQueryChange: (query: string | null) => void;
   onShowOnMap: (position: Position) => void;
 }
 
 /** A field above the map. While it is open, its results cover the map. */
-export function MapSearch({ isOpen, center, onOpenChange, onShowOnMap }: MapSearchProps) {
+export function MapSearch({ query, center, onQueryChange, onShowOnMap }: MapSearchProps) {
   const { t } = useTranslation(['liveMap', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isScreenVisible = useIsScreenVisible();
   const inputRef = useRef<TextInput>(null);
-  const [query, setQuery] = useState('');
+  const isOpen = query !== null;
+  const isActive = isOpen && isScreenVisible;
+  const closeSearch = () => onQueryChange(null);
 
-  function closeSearch() {
-    inputRef.current?.blur();
-    setQuery('');
-    onOpenChange(false);
-  }
-
-  function showOnMap(position: Position) {
-    closeSearch();
-    onShowOnMap(position);
-  }
-
-  useAndroidBack(closeSearch, { isEnabled: isOpen && isScreenVisible });
+  useAndroidBack(closeSearch, { isEnabled: isActive });
+  useEffect(() => {
+    if (!isActive) {
+      inputRef.current?.blur();
+    }
+  }, [isActive]);
 
   return (
     <View style={[isOpen ? styles.openSearch : styles.closedSearch, { paddingTop: insets.top }]}>
@@ -58,10 +55,10 @@ export function MapSearch({ isOpen, center, onOpenChange, onShowOnMap }: MapSear
           <SearchField
             ref={inputRef}
             placeholder={t('search.placeholder')}
-            value={query}
+            value={query ?? ''}
             isFloating={!isOpen}
-            onChangeText={setQuery}
-            onFocus={() => onOpenChange(true)}
+            onChangeText={onQueryChange}
+            onFocus={() => onQueryChange(query ?? '')}
           />
         </View>
       </Row>
@@ -71,7 +68,7 @@ export function MapSearch({ isOpen, center, onOpenChange, onShowOnMap }: MapSear
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
         >
-          <SearchResults query={query.trim()} center={center} onShowOnMap={showOnMap} />
+          <SearchResults query={query.trim()} center={center} onShowOnMap={onShowOnMap} />
         </ScrollView>
       )}
     </View>

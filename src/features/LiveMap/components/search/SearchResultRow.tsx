@@ -6,7 +6,6 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { StationRow } from '@/components/wind/StationRow';
 import { SiteRow } from '@/features/Sites/components/SiteRow';
-import { SiteStatusBadge } from '@/features/Sites/components/SiteStatusBadge';
 
 import type { SearchResult } from '../../hooks/useMapSearch';
 
@@ -15,11 +14,7 @@ export function SearchResultRow({ result, onShowOnMap }: { result: SearchResult;
   return (
     <Row>
       <View style={styles.entity}>
-        {'reading' in result ? (
-          <StationRow station={result} />
-        ) : (
-          <SiteRow site={result} trailing={result.status !== 'open' && <SiteStatusBadge status={result.status} />} />
-        )}
+        {'reading' in result ? <StationRow station={result} /> : <SiteRow site={result} trailing={false} />}
       </View>
       <IconButton
         icon={<Icon name="map" />}

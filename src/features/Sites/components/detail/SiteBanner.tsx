@@ -15,10 +15,10 @@ import { useShowOnMap } from '../../hooks/useShowOnMap';
 import { StaticSiteMap } from '../StaticSiteMap';
 
 /** Without the top inset and the part that the screen's body overlaps. */
-export const BANNER_HEIGHT = 230;
+export const BANNER_HEIGHT = 248;
 const BODY_OVERLAP = radius.sheet;
 /** Keeps the pins and their names clear of the buttons and captions. */
-const PIN_PADDING = { top: 68, right: 48, bottom: BODY_OVERLAP + 32, left: 48 };
+const PIN_PADDING = { top: 68, right: 48, bottom: BODY_OVERLAP + 52, left: 48 };
 
 /** The site with its linked sites and the airspace above them. */
 export function SiteBanner({ site }: { site: Site }) {

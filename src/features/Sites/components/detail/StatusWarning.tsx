@@ -10,9 +10,11 @@ export function StatusWarning({ status }: { status: SiteStatus }) {
   if (status === 'open') {
     return null;
   }
+  const { tone, icon } = siteStatusStyles[status];
   return (
     <Callout
-      {...siteStatusStyles[status]}
+      tone={tone}
+      icon={icon}
       title={t(`statusWarning.${status}.title`)}
       message={t(`statusWarning.${status}.message`)}
     />
