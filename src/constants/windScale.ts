@@ -17,7 +17,7 @@ export const windScale: Record<WindLevel, WindColors> = {
 };
 
 /** For a stale or absent value. */
-export const unknownWindColors: WindColors = { fill: palette.neutral300, text: palette.neutral950 };
+const unknownWindColors: WindColors = { fill: palette.neutral300, text: palette.neutral950 };
 
 /** SVG paths that point north, centred on the origin. */
 export const windArrowPaths = {

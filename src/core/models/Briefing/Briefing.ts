@@ -1,5 +1,5 @@
 export { estimateBriefingBytes, getBriefingSites } from './briefingAreas';
-export { MAX_BRIEFING_SITE_COUNT, type BriefingSelection, type SavedBriefing } from './SavedBriefing';
+export { MAX_BRIEFING_SITE_COUNT, type SavedBriefing } from './SavedBriefing';
 export {
   cancelBriefingDownload,
   deleteMemberBriefing,
