@@ -52,7 +52,7 @@ export const PRECIPITATION_COLOR_SCALE: ColorScale = {
   stops: [
     { minimum: 0.1, color: '#A8D8FA' },
     { minimum: 0.5, color: '#5CB0F2' },
-    { minimum: 1, color: '#1F7AD9' },
+    { minimum: 1, color: '#1B74D1', isDark: true },
     { minimum: 2, color: '#2544B0', isDark: true },
     { minimum: 5, color: '#7A2FB8', isDark: true },
     { minimum: 10, color: '#C2188C', isDark: true },

@@ -66,5 +66,11 @@ function RegionalChips({ regionalOption }: ForecastSelection) {
 const styles = StyleSheet.create({
   regions: { marginHorizontal: layout.screenPadding, boxShadow: shadow.floating },
   chipScroller: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 6, paddingHorizontal: layout.screenPadding, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  chips: {
+    flexGrow: 1,
+    gap: 6,
+    paddingHorizontal: layout.screenPadding,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
 });

@@ -10,7 +10,7 @@ import { updateForecastSelection } from '@/core/models/ForecastMap/ForecastMap';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 /** Seven altitudes need this window width at the default text size. */
-const MIN_BUTTON_ROW_WINDOW_WIDTH = 350;
+const MIN_BUTTON_ROW_WINDOW_WIDTH = 360;
 
 interface LevelControlProps<Value> {
   label: string;
@@ -90,8 +90,15 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.input,
     backgroundColor: colors.surfaceMuted,
   },
-  button: { flexGrow: 1, minHeight: size.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    flexGrow: 1,
+    minWidth: size.touchTarget,
+    minHeight: size.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   selectedButton: {
+    paddingHorizontal: spacing.xs,
     borderWidth: 3,
     borderRadius: radius.input,
     borderColor: colors.surfaceMuted,

@@ -7,7 +7,7 @@ import { createBoundsRing, createGeometrySource } from './geoJsonSources';
 import type { MapColors } from './mapColors';
 
 const BORDER_STYLES = {
-  europe: { 'line-width': 0.6, 'line-opacity': 0.6 },
+  europe: { 'line-width': 0.6, 'line-opacity': 0.5 },
   regional: { 'line-width': 1.3, 'line-opacity': 0.9 },
 };
 

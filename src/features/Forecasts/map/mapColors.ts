@@ -6,7 +6,7 @@ const LIGHT_MAP_COLORS = {
   sea: '#D7E7F1',
   land: '#FAF9F0',
   coast: '#46627A',
-  border: '#5B5470',
+  border: '#2E2A3D',
   isoline: '#374151',
   label: palette.neutral900,
   labelHalo: palette.white,
@@ -27,7 +27,7 @@ const DARK_MAP_COLORS: MapColors = {
 };
 
 /** The regional base map and the temperature colours stay bright in the dark theme, so lines on them stay dark. */
-const DIMMED_MAP_COLORS: MapColors = { ...LIGHT_MAP_COLORS, border: '#2E2A3D', noData: DARK_MAP_COLORS.noData };
+const DIMMED_MAP_COLORS: MapColors = { ...LIGHT_MAP_COLORS, noData: DARK_MAP_COLORS.noData };
 
 export function getMapColors(region: ForecastRegion, layerIds: ForecastLayerId[], isDarkTheme: boolean): MapColors {
   if (!isDarkTheme) {

@@ -1,4 +1,4 @@
-import { COUNTRY_BOUNDS, type ForecastRegion } from '@favonio/domain';
+import type { ForecastRegion } from '@favonio/domain';
 
 import type { CameraTarget, MapViewProps } from '@/components/map/MapViewProps';
 
@@ -13,7 +13,10 @@ export const CAMERA_LIMITS: Pick<MapViewProps, 'minZoom' | 'maxZoom' | 'maxBound
 export const REGION_CAMERAS: Record<ForecastRegion, CameraTarget> = {
   europe: {
     bounds: { west: -13, south: 39, east: 23, north: 60 },
-    padding: { top: 130, right: 0, bottom: 200, left: 0 },
+    padding: { top: 130, right: 0, bottom: 130, left: 0 },
   },
-  regional: { bounds: COUNTRY_BOUNDS, padding: { top: 90, right: 0, bottom: 260, left: 0 } },
+  regional: {
+    bounds: { west: 5.9, south: 45.8, east: 10.4, north: 47.8 },
+    padding: { top: 90, right: 0, bottom: 250, left: 0 },
+  },
 };

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StatusBarScrim } from '@/components/map/StatusBarScrim';
@@ -11,9 +11,13 @@ import { ForecastPanel } from '../components/ForecastPanel';
 import { LayerControls } from '../components/LayerControls';
 import { useForecastView } from '../hooks/useForecastView';
 
+/** A narrower window gives the panel smaller margins, so that each altitude button keeps its touch target. */
+const MIN_REGULAR_WINDOW_WIDTH = 380;
+
 export function ForecastsScreen() {
   const view = useForecastView();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const safeAreaStyle = { paddingTop: insets.top + spacing.sm, paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View style={styles.screen}>
@@ -22,7 +26,7 @@ export function ForecastsScreen() {
       <View style={[styles.controls, safeAreaStyle]}>
         <LayerControls selection={view.selection} />
         <ForecastNotices view={view} />
-        <View style={styles.footer}>
+        <View style={[styles.footer, isNarrow && styles.narrowFooter]}>
           {view.run && <ForecastCredit region={view.selection.region} credit={view.run.credit} />}
           <ForecastPanel view={view} />
         </View>
@@ -40,4 +44,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     pointerEvents: 'box-none',
   },
+  narrowFooter: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
 });

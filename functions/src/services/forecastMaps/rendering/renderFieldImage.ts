@@ -66,6 +66,6 @@ export async function renderFieldImage(layer: ForecastImageLayer, field: Field):
   const raster = resampleToMercator(layer, field);
   const { width, height } = raster;
   return sharp(convertToPixels(raster, layer.colorScale), { raw: { width, height, channels: BYTES_PER_PIXEL } })
-    .png({ palette: true, dither: 0, effort: 1 })
+    .png({ palette: true, dither: 0, effort: 1, compressionLevel: 9 })
     .toBuffer();
 }

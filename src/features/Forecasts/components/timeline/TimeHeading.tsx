@@ -20,7 +20,7 @@ export function TimeHeading(props: TimeHeadingProps) {
   const { formatTime } = useFormatters();
   return (
     <Row justify="space-between" align="baseline" isWrapping style={styles.heading}>
-      <AppText role="heading" variant="metricSmall" style={styles.time}>
+      <AppText role="heading" variant="titleMedium" weight="black" style={styles.time}>
         {formatTime(props.time, 'weekdayDateAndTime')}
       </AppText>
       {props.productId === 'radar' ? <RadarSource {...props} /> : <ModelSource {...props} />}

@@ -9,6 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 /** A narrower segment has no room for its label. */
 const MIN_LABELLED_FRACTION = { day: 0.085, hour: 0.19 };
+const LABEL_WIDTH = 40;
 const LABEL_PATTERNS = { day: 'weekday', hour: 'time' } as const;
 
 interface TimeMarksProps {
@@ -43,7 +44,6 @@ export function TimeMarks({ firstTime, lastTime, selectedTime, unit }: TimeMarks
             variant="caption"
             weight={segment === selectedDay ? 'bold' : 'medium'}
             color={segment === selectedDay ? 'textPrimary' : 'textSecondary'}
-            numberOfLines={1}
             maxFontSizeMultiplier={1}
             style={styles[unit]}
           >
@@ -60,6 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
   marks: { flexDirection: 'row', marginTop: -spacing.md, marginHorizontal: spacing.md, pointerEvents: 'none' },
   segment: { paddingTop: 2 },
   boundary: { borderLeftWidth: 1, borderColor: colors.track },
-  day: { marginHorizontal: -spacing.sm, textAlign: 'center' },
-  hour: { paddingLeft: spacing.xs },
+  day: { width: LABEL_WIDTH, alignSelf: 'center', textAlign: 'center' },
+  hour: { width: LABEL_WIDTH, paddingLeft: spacing.xs },
 }));
