@@ -7,10 +7,10 @@ import type { Providers } from '../../providers/createProviders';
 import { createObstacleService } from '../../services/geodata/createObstacleService';
 import { createProtectedAreaService } from '../../services/geodata/createProtectedAreaService';
 import { parseRequest } from '../http/parseRequest';
+import { positionQuerySchema } from '../http/positionQuerySchema';
 import { sendImmutable, sendJson } from '../http/responses';
 
 const cellParametersSchema = z.object({ contentHash: idSchema });
-const positionQuerySchema = z.object({ lat: z.coerce.number(), lon: z.coerce.number() });
 
 interface HazardRouterDependencies extends ServiceContext {
   providers: Pick<Providers, 'obstacles' | 'protectedAreas'>;

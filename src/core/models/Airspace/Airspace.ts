@@ -1,3 +1,3 @@
-export { useAirspaceVolumes, useLowestAirspaceFloor, useNearbyWildlifeZones } from './airspaceHooks';
+export { useAirspaceVolumes, useNearbyWildlifeZones } from './airspaceHooks';
 export type { PointAirspace } from './airspaceHooks';
 export { airspacesQuery, wildlifeZonesQuery } from './zoneQueries';

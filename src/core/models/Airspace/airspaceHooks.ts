@@ -1,7 +1,6 @@
 import {
   createAirspaceIndex,
   findAirspaceVolumes,
-  findLowestRestriction,
   findNearestQnh,
   findWildlifeZonesNear,
   STANDARD_QNH_HPA,
@@ -30,14 +29,6 @@ export interface PointAirspace {
   terrainHeightM: number | null;
   /** Null without a current reading. Flight levels then assume STANDARD_QNH_HPA. */
   measuredQnhHpa: number | null;
-}
-
-interface LowestAirspaceFloor {
-  name: string;
-  /** Approximate metres above sea level, never below the site. */
-  altitudeM: number;
-  /** True for a zone that is activated by HX, the DABS or military hours. */
-  isConditional: boolean;
 }
 
 /** One index per version of a dataset, shared by all components. */
@@ -72,26 +63,6 @@ export function useAirspaceVolumes(
     [lat, lon, date, terrainHeightM, measuredQnhHpa],
   );
   return useDerivedResource(useCachedQuery(airspacesQuery), findVolumes);
-}
-
-function selectLowestFloor({ volumes, terrainHeightM }: PointAirspace): LowestAirspaceFloor | null {
-  const lowest = findLowestRestriction(volumes);
-  if (!lowest) {
-    return null;
-  }
-  return {
-    name: lowest.volume.airspace.name,
-    altitudeM: Math.max(lowest.volume.floor.altitudeM, terrainHeightM ?? 0),
-    isConditional: lowest.isConditional,
-  };
-}
-
-/** The data is null when no restricted volume is listed above the site, which does not prove that there is none. */
-export function useLowestAirspaceFloor(
-  site: Position & { altitudeM: number },
-  date: IsoDate,
-): Resource<LowestAirspaceFloor | null> {
-  return useDerivedResource(useAirspaceVolumes(site, site.altitudeM, date), selectLowestFloor);
 }
 
 export function useNearbyWildlifeZones(

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
-import { formatNumber, MISSING_VALUE } from '@/utils/formatNumbers';
 
 import { AxisLabel } from './AxisLabel';
 import { AXIS_WIDTH, calculateBandHeights } from './columnLayout';
@@ -49,16 +48,11 @@ export function AirspaceColumnChart({ column, terrainHeightM, numberedVolumes }:
   return (
     <View style={[styles.chart, { paddingLeft: axisWidth }]}>
       <View style={{ height: sum(bandHeights) }}>
-        <AxisLabel
-          text={formatNumber(terrainHeightM)}
-          bottom={0}
-          width={axisWidth}
-          isEmphasised={lowest?.startsAtGround}
-        />
+        <AxisLabel altitudeM={terrainHeightM} bottom={0} width={axisWidth} isEmphasised={lowest?.startsAtGround} />
         {bandTops.map(({ altitudeM, isKnown }, bandIndex) => (
           <AxisLabel
             key={altitudeM}
-            text={isKnown ? `≈ ${altitudeM}` : MISSING_VALUE}
+            altitudeM={isKnown ? altitudeM : null}
             bottom={getBandFrame(0, bandIndex + 1).height}
             width={axisWidth}
             isEmphasised={altitudeM === lowest?.floor.altitudeM}

@@ -19,6 +19,14 @@ export function HazardSourceNotes({ hazards }: { hazards: NearbyHazards }) {
   const hasNoProtectedAreas =
     wildlifeZones.length + federalAreas.length === 0 && uncheckedSources.every(({ id }) => id === 'obstacles');
   const oldestRetrievalMs = min([obstacleManifest, wildlifeManifest], (manifest) => manifest?.retrievedAtMs);
+  const formatDataDate = ({ retrievedAtMs }: { retrievedAtMs: number }) => formatTime(retrievedAtMs, 'date');
+  const sentences = [
+    hasNoProtectedAreas &&
+      wildlifeManifest &&
+      t('hazards.noProtectedAreas', { date: formatDataDate(wildlifeManifest) }),
+    hasNoObstacles && obstacleManifest && t('hazards.noObstacles', { date: formatDataDate(obstacleManifest) }),
+    t('hazards.lowCables'),
+  ];
 
   return (
     <>
@@ -38,13 +46,7 @@ export function HazardSourceNotes({ hazards }: { hazards: NearbyHazards }) {
         />
       )}
       <AppText variant="bodySmall" color="textSecondary">
-        {hasNoProtectedAreas &&
-          wildlifeManifest &&
-          `${t('hazards.noProtectedAreas', { date: formatTime(wildlifeManifest.retrievedAtMs, 'date') })}\n`}
-        {hasNoObstacles &&
-          obstacleManifest &&
-          `${t('hazards.noObstacles', { date: formatTime(obstacleManifest.retrievedAtMs, 'date') })}\n`}
-        {t('hazards.lowCables')}
+        {sentences.filter(Boolean).join(' ')}
       </AppText>
     </>
   );
