@@ -119,7 +119,7 @@ defineScreenshot(
   async ({ page, translator }) => {
     await openScreen(page, { path: '/sites/schynige-platte', testId: 'windgram-chart' });
     const heading = page.getByRole('heading', { name: translator.t('windgram:title') });
-    await heading.evaluate((element) => element.scrollIntoView());
+    await heading.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   },
-  { height: 1250 },
+  { height: 2300 },
 );

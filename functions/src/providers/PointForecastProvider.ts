@@ -1,6 +1,6 @@
 import type { DailyForecast, ForecastRun, Position, PressureHour, Sounding } from '@favonio/domain';
 
-export interface PressureForecast {
+interface PressureForecast {
   run: ForecastRun;
   /** One series for each requested position, in the same order. */
   series: PressureHour[][];

@@ -5,9 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
-import { LoadingState } from '@/components/states/LoadingState';
-import { Skeleton } from '@/components/states/Skeleton';
-import { Touchable } from '@/components/Touchable';
+import { SummaryTile } from '@/components/SummaryTile';
 import { spacing } from '@/constants/layout';
 import { useAppNavigation } from '@/core/navigation/useAppNavigation';
 import { useCurrentHourMs } from '@/hooks/useToday';
@@ -56,44 +54,32 @@ export function FoehnSummary() {
   const { color, icon } = foehnLevelStyles[level];
 
   return (
-    <Touchable style={styles.summary} onPress={() => navigation.navigate('Foehn')}>
-      <Row gap="xs">
-        <AppText variant="overline" color="textSecondary" numberOfLines={1} style={styles.text}>
-          {episode ? t(`direction.${episode.direction}`) : t('name')}
+    <SummaryTile
+      title={episode ? t(`direction.${episode.direction}`) : t('name')}
+      isLoading={forecast.status === 'loading'}
+      onPress={() => navigation.navigate('Foehn')}
+    >
+      <Row gap="xs" style={styles.level}>
+        <Icon name={icon} size={20} color={color} />
+        <AppText
+          variant={label.length > MAX_LARGE_LABEL_LENGTH ? 'titleSmall' : 'metricLarge'}
+          weight="black"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.text}
+        >
+          {label}
         </AppText>
-        <Icon name="chevron-right" color="textSecondary" />
       </Row>
-      {forecast.status === 'loading' ? (
-        <LoadingState>
-          <Skeleton width="70%" height={24} />
-          <Skeleton width="90%" height={12} />
-        </LoadingState>
-      ) : (
-        <>
-          <Row gap="xs" style={styles.level}>
-            <Icon name={icon} size={20} color={color} />
-            <AppText
-              variant={label.length > MAX_LARGE_LABEL_LENGTH ? 'titleSmall' : 'metricLarge'}
-              weight="black"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.text}
-            >
-              {label}
-            </AppText>
-          </Row>
-          <AppText variant="caption" color="textSecondary">
-            {detailText}
-          </AppText>
-        </>
-      )}
-    </Touchable>
+      <AppText variant="caption" color="textSecondary">
+        {detailText}
+      </AppText>
+    </SummaryTile>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  level: { minHeight: 30, marginRight: -spacing.md },
+  level: { minHeight: 30, marginRight: -spacing.sm },
   text: { flex: 1 },
 });

@@ -30,15 +30,19 @@ describe('WindgramCard', () => {
     expect(screen.getByText('Cloud base, 2450 m at 10:00')).toBeOnTheScreen();
   });
 
-  it('names the lowest airspace floor above the take-off', async () => {
-    const services = createTestServices();
-    const limits = { floor: createTestLimit(2600, 'm', 'AMSL'), ceiling: createTestLimit(4000, 'm', 'AMSL') };
-    setGeodata(services.backend, { airspaces: [createTestAirspace(limits)] });
+  it.each(['Airspace floor ≈ 2600 m · TMA Test', 'This site lies inside CTR Test'])(
+    'with one zone around the take-off and one above it shows "%s"',
+    async (expectedText) => {
+      const services = createTestServices();
+      const ceiling = createTestLimit(4000, 'm', 'AMSL');
+      const overheadZone = createTestAirspace({ name: 'TMA Test', floor: createTestLimit(2600, 'm', 'AMSL'), ceiling });
+      setGeodata(services.backend, { airspaces: [createTestAirspace({ ceiling }), overheadZone] });
 
-    await renderCard(services);
+      await renderCard(services);
 
-    expect(screen.getByText('Airspace floor ≈ 2600 m · CTR Test')).toBeOnTheScreen();
-  });
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   it('calls the floor unknown without airspace data', async () => {
     await renderCard();

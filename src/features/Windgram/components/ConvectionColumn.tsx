@@ -1,10 +1,11 @@
 import type { Convection } from '@favonio/domain';
 import { G, Path, Rect } from 'react-native-svg';
 
-import type { ChartScale } from '@/components/charts/PlotArea';
 import { radius } from '@/constants/layout';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { useWeatherChartColors } from '@/hooks/useWeatherChartColors';
+
+import type { RowEdgeScale } from '../createRowEdgeScale';
 
 /** Adjacent rectangles overlap by this much, or anti-aliasing leaves a seam between them. */
 const SEAM_OVERLAP = 0.5;
@@ -21,8 +22,7 @@ interface ConvectionColumnProps {
   x: number;
   width: number;
   groundY: number;
-  /** Clamped to the plot. */
-  yScale: ChartScale;
+  edgeScale: RowEdgeScale;
 }
 
 /** A cloud with a rounded top and a line at its base. Draws nothing for a cloud outside the plot. */
@@ -45,13 +45,13 @@ export function CumulusShape({ x, width, baseY, topY }: CumulusShapeProps) {
 }
 
 /** One hour's thermal layer and cumulus. */
-export function ConvectionColumn({ convection, x, width, groundY, yScale }: ConvectionColumnProps) {
+export function ConvectionColumn({ convection, x, width, groundY, edgeScale }: ConvectionColumnProps) {
   const colors = useThemeColors();
   if (!convection || convection.thermalTopM === null) {
     return null;
   }
   const { cumulus } = convection;
-  const thermalTopY = yScale(convection.thermalTopM);
+  const thermalTopY = Math.min(edgeScale.getLowerEdgeY(convection.thermalTopM), groundY);
   return (
     <G>
       <Rect
@@ -61,7 +61,7 @@ export function ConvectionColumn({ convection, x, width, groundY, yScale }: Conv
         height={groundY - thermalTopY}
         fill={colors.chartThermal}
       />
-      {cumulus && <CumulusShape x={x} width={width} baseY={yScale(cumulus.baseM)} topY={yScale(cumulus.topM)} />}
+      {cumulus && <CumulusShape x={x} width={width} baseY={thermalTopY} topY={edgeScale.getUpperEdgeY(cumulus.topM)} />}
     </G>
   );
 }

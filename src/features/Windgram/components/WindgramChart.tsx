@@ -12,6 +12,7 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 import { useWindFormatter } from '@/hooks/useWindFormatter';
 import { formatNumber } from '@/utils/formatNumbers';
 
+import { createRowEdgeScale } from '../createRowEdgeScale';
 import { AirspaceFloorLine } from './AirspaceFloorLine';
 import { ConvectionColumn } from './ConvectionColumn';
 import { HourColumn } from './HourColumn';
@@ -56,14 +57,11 @@ export function WindgramChart({
   function renderPlot(width: number) {
     const plot = { left: AXIS_WIDTH, right: width, top: HEADER_HEIGHT, bottom: WINDGRAM_HEIGHT - GROUND_BAND_HEIGHT };
     const yScale = scaleLinear([bottomM, topM], [plot.bottom, plot.top]).clamp(true);
+    const edgeScale = createRowEdgeScale(windgram, yScale);
     const groundY = yScale(groundAltitudeM);
     const columnWidth = getColumnWidth(width);
     const fullWidth = { x: plot.left, width: plot.right - plot.left };
-    const getColumnProps = (columnIndex: number) => ({
-      x: plot.left + columnIndex * columnWidth,
-      width: columnWidth,
-      yScale,
-    });
+    const getColumnProps = (columnIndex: number) => ({ x: plot.left + columnIndex * columnWidth, width: columnWidth });
     return (
       <G>
         <Rect
@@ -75,11 +73,17 @@ export function WindgramChart({
         />
         <Rect {...fullWidth} y={groundY} height={plot.bottom - groundY} fill={colors.chartTerrain} opacity={0.5} />
         {columns.map(({ hour, convection }, columnIndex) => (
-          <ConvectionColumn key={hour} convection={convection} groundY={groundY} {...getColumnProps(columnIndex)} />
+          <ConvectionColumn
+            key={hour}
+            convection={convection}
+            groundY={groundY}
+            edgeScale={edgeScale}
+            {...getColumnProps(columnIndex)}
+          />
         ))}
         <GroundBand plot={plot} label={groundLabel} />
         {airspaceFloorM !== undefined && airspaceFloorM <= topM && (
-          <AirspaceFloorLine x1={plot.left} x2={plot.right} y={yScale(airspaceFloorM)} />
+          <AirspaceFloorLine x1={plot.left} x2={plot.right} y={edgeScale.getLowerEdgeY(airspaceFloorM)} />
         )}
         {altitudesM.map((altitudeM) => (
           <ChartText key={altitudeM} x={0} y={yScale(altitudeM)}>
@@ -90,6 +94,7 @@ export function WindgramChart({
           <HourColumn
             key={column.hour}
             column={column}
+            yScale={yScale}
             isSelected={column === selectedColumn}
             {...getColumnProps(columnIndex)}
           />

@@ -1,4 +1,11 @@
-import { createWindgram, STRONGEST_THERMAL_HOUR, type IsoDate, type ProfileForecast, type Site } from '@favonio/domain';
+import {
+  createWindgram,
+  findSiteAirspace,
+  STRONGEST_THERMAL_HOUR,
+  type IsoDate,
+  type ProfileForecast,
+  type Site,
+} from '@favonio/domain';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +15,7 @@ import { Divider } from '@/components/Divider';
 import { ForecastSource } from '@/components/forecast/ForecastSource';
 import { Row } from '@/components/Row';
 import { spacing } from '@/constants/layout';
-import { useLowestAirspaceFloor } from '@/core/models/Airspace/Airspace';
+import { useAirspaceVolumes } from '@/core/models/Airspace/Airspace';
 import { useAppNavigation } from '@/core/navigation/useAppNavigation';
 
 import { WindgramChart } from './WindgramChart';
@@ -23,7 +30,8 @@ interface WindgramDayProps {
 export function WindgramDay({ site, forecast, date }: WindgramDayProps) {
   const { t } = useTranslation(['emagram', 'sites']);
   const navigation = useAppNavigation();
-  const airspaceFloor = useLowestAirspaceFloor(site, date).data;
+  const volumes = useAirspaceVolumes(site, site.altitudeM, date).data?.volumes;
+  const airspace = volumes && findSiteAirspace(volumes, site.altitudeM);
   const [selectedHour, setSelectedHour] = useState(STRONGEST_THERMAL_HOUR);
   const windgram = useMemo(() => createWindgram(forecast, date, site.altitudeM), [forecast, date, site.altitudeM]);
   const selectedColumn = windgram.columns.find((column) => column.hour === selectedHour);
@@ -40,10 +48,10 @@ export function WindgramDay({ site, forecast, date }: WindgramDayProps) {
         windgram={windgram}
         selectedColumn={selectedColumn}
         groundLabel={`${t(`sites:type.${site.type}`)} ${site.altitudeM} m`}
-        airspaceFloorM={airspaceFloor?.altitudeM}
+        airspaceFloorM={airspace?.overhead?.volume.floor.altitudeM}
         onSelectHour={setSelectedHour}
       />
-      <WindgramLegend windgram={windgram} selectedColumn={selectedColumn} airspaceFloor={airspaceFloor} />
+      <WindgramLegend windgram={windgram} selectedColumn={selectedColumn} airspace={airspace} />
       <Divider />
       <Row justify="space-between">
         <ForecastSource run={forecast} justify="flex-start" />

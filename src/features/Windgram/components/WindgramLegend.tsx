@@ -1,11 +1,11 @@
-import type { Windgram, WindgramColumn } from '@favonio/domain';
+import type { SiteAirspace, Windgram, WindgramColumn } from '@favonio/domain';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Rect } from 'react-native-svg';
 
+import { Callout } from '@/components/Callout';
 import { LegendEntry } from '@/components/charts/LegendEntry';
 import { Row } from '@/components/Row';
-import type { useLowestAirspaceFloor } from '@/core/models/Airspace/Airspace';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
@@ -17,8 +17,8 @@ const SWATCH = { width: 17, height: 12, rx: 3 };
 interface WindgramLegendProps {
   windgram: Windgram;
   selectedColumn: WindgramColumn;
-  /** Undefined without airspace data, and null if the data lists nothing above the site. */
-  airspaceFloor: ReturnType<typeof useLowestAirspaceFloor>['data'];
+  /** Undefined without airspace data. */
+  airspace: SiteAirspace | undefined;
 }
 
 function describeCloudBase({ convection }: WindgramColumn, time: string, t: TFunction<'windgram'>): string {
@@ -28,34 +28,50 @@ function describeCloudBase({ convection }: WindgramColumn, time: string, t: TFun
   return convection.cumulus ? t('cloudBase', { altitude: convection.cumulus.baseM, time }) : t('noCumulus', { time });
 }
 
-function describeAirspaceFloor(floor: WindgramLegendProps['airspaceFloor'], t: TFunction<'windgram'>): string {
-  if (!floor) {
-    return floor === null ? t('airspace.unlisted') : t('airspace.unknown');
-  }
-  const values = { altitude: floor.altitudeM, name: floor.name };
-  return floor.isConditional ? t('airspace.conditionalFloor', values) : t('airspace.floor', values);
+function formatZoneNames(zones: { names: string[]; isConditional: boolean }, t: TFunction<'windgram'>): string {
+  const names = zones.names.join(', ');
+  return zones.isConditional ? t('airspace.whenActive', { names }) : names;
 }
 
-export function WindgramLegend({ windgram, selectedColumn, airspaceFloor }: WindgramLegendProps) {
+function describeAirspaceFloor(airspace: SiteAirspace | undefined, t: TFunction<'windgram'>): string {
+  if (!airspace) {
+    return t('airspace.unknown');
+  }
+  const { overhead } = airspace;
+  return overhead
+    ? t('airspace.floor', { altitude: overhead.volume.floor.altitudeM, name: formatZoneNames(overhead, t) })
+    : t('airspace.unlisted');
+}
+
+export function WindgramLegend({ windgram, selectedColumn, airspace }: WindgramLegendProps) {
   const { t } = useTranslation('windgram');
   const colors = useThemeColors();
   const { formatTime } = useFormatters();
   return (
-    <Row isWrapping>
-      <LegendEntry label={t('thermals')}>
-        <Rect {...SWATCH} fill={colors.chartThermal} />
-      </LegendEntry>
-      <LegendEntry label={describeCloudBase(selectedColumn, formatTime(selectedColumn.time), t)}>
-        <CumulusShape x={0} width={SWATCH.width} topY={0} baseY={SWATCH.height - 1} />
-      </LegendEntry>
-      {windgram.groundAltitudeM > windgram.bottomM && (
-        <LegendEntry label={t('modelGround', { altitude: windgram.groundAltitudeM })}>
-          <Rect {...SWATCH} fill={colors.chartTerrain} opacity={0.5} />
+    <>
+      <Row isWrapping>
+        <LegendEntry label={t('thermals')}>
+          <Rect {...SWATCH} fill={colors.chartThermal} />
         </LegendEntry>
+        <LegendEntry label={describeCloudBase(selectedColumn, formatTime(selectedColumn.time), t)}>
+          <CumulusShape x={0} width={SWATCH.width} topY={0} baseY={SWATCH.height - 1} />
+        </LegendEntry>
+        {windgram.groundAltitudeM > windgram.bottomM && (
+          <LegendEntry label={t('modelGround', { altitude: windgram.groundAltitudeM })}>
+            <Rect {...SWATCH} fill={colors.chartTerrain} opacity={0.5} />
+          </LegendEntry>
+        )}
+        <LegendEntry label={describeAirspaceFloor(airspace, t)}>
+          <AirspaceFloorLine x1={0} x2={SWATCH.width} y={SWATCH.height / 2} />
+        </LegendEntry>
+      </Row>
+      {airspace?.enclosing && (
+        <Callout
+          tone="warning"
+          icon="alert-triangle"
+          message={t('airspace.inside', { names: formatZoneNames(airspace.enclosing, t) })}
+        />
       )}
-      <LegendEntry label={describeAirspaceFloor(airspaceFloor, t)}>
-        <AirspaceFloorLine x1={0} x2={SWATCH.width} y={SWATCH.height / 2} />
-      </LegendEntry>
-    </Row>
+    </>
   );
 }
