@@ -37,6 +37,17 @@ test('Acceptance check 8: the card works offline, also after a restart', async (
   await expect(page.getByText(SYNC_TIME_PATTERN)).toBeVisible();
 });
 
+test('the card shows at once after a restart on a connection that never answers', async ({ page }) => {
+  await signIn(page, await createTemporaryMember());
+  await expect(getQrCode(page)).toBeVisible();
+
+  await setConnection(page, 'hanging');
+  await page.reload();
+
+  // Firebase Auth waits 30 s for its first request.
+  await expect(getQrCode(page)).toBeVisible({ timeout: 20_000 });
+});
+
 test('the link in the QR code opens a page that says Valid', async ({ page }) => {
   const cardResponse = page.waitForResponse('**/issueMembershipCard', { timeout: 0 });
   await signIn(page, await createTemporaryMember());

@@ -33,7 +33,13 @@ export function FavouriteList({ isEditing }: { isEditing: boolean }) {
         targetIds={siteIds}
         targets={sites}
         isEditing={isEditing}
-        renderRow={(site) => <FavouriteSiteRow site={site} noticeCount={noticesBySiteId?.get(site.id)?.length ?? 0} />}
+        renderRow={(site) => (
+          <FavouriteSiteRow
+            site={site}
+            noticeCount={noticesBySiteId?.get(site.id)?.length ?? 0}
+            isWindVisible={!isEditing}
+          />
+        )}
       />
       <FavouriteSection
         kind="station"

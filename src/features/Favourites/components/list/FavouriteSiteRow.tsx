@@ -17,9 +17,11 @@ import { NearbyWind } from './NearbyWind';
 interface FavouriteSiteRowProps {
   site: Site;
   noticeCount: number;
+  /** False while the remove button needs the room. */
+  isWindVisible: boolean;
 }
 
-export function FavouriteSiteRow({ site, noticeCount }: FavouriteSiteRowProps) {
+export function FavouriteSiteRow({ site, noticeCount, isWindVisible }: FavouriteSiteRowProps) {
   const { t } = useTranslation(['favourites', 'sites']);
   const navigation = useAppNavigation();
   const isOpen = site.status === 'open';
@@ -42,7 +44,7 @@ export function FavouriteSiteRow({ site, noticeCount }: FavouriteSiteRowProps) {
               </Row>
             )}
           </View>
-          <NearbyWind site={site} />
+          {isWindVisible && <NearbyWind site={site} />}
         </Row>
         <NextWindowSummary site={site} />
       </View>

@@ -28,7 +28,11 @@ export function CardTab({ member }: { member: Member }) {
   }
   return (
     <PanelCard panel={cardFace}>
-      <AsyncPanel resource={card} errorTitle={t('card.loadFailed')} skeleton={<CardCodeSkeleton />}>
+      <AsyncPanel
+        resource={card}
+        errorTitle={t(card.data ? 'card.refreshFailed' : 'card.loadFailed')}
+        skeleton={<CardCodeSkeleton />}
+      >
         {({ checkUrl }) => checkUrl !== null && <CardCode checkUrl={checkUrl} syncedAtMs={syncedAtMs} />}
       </AsyncPanel>
     </PanelCard>
