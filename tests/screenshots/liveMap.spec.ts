@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { openMapAt, queryRenderedFeatures, waitForMapIdle } from '../e2e/support/mapHelpers';
 import { setConnection } from '../e2e/support/setConnection';
+import { defineRoleScreenshot } from './defineRoleScreenshot';
 import { defineScreenshot } from './defineScreenshot';
 import { openWithoutCopy } from './openWithoutCopy';
 
@@ -68,3 +69,12 @@ for (const [name, query] of Object.entries(SEARCH_QUERIES)) {
     await page.getByRole('searchbox').fill(query);
   });
 }
+
+defineRoleScreenshot(
+  'position-picker',
+  { role: 'editor', path: '/site-editor?siteId=schynige-platte' },
+  async (page, { t }) => {
+    await page.getByRole('button', { name: t('siteEditor:position.pick') }).click();
+    await page.getByRole('button', { name: t('liveMap:picker.confirm') }).waitFor();
+  },
+);
