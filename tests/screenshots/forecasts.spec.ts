@@ -46,7 +46,11 @@ function createForecastsPage({ page, translator }: { page: Page; translator: i18
     return changeFrame(() => page.getByRole('checkbox', { name: t(`europeOptions.${option}`) }).click());
   }
 
-  return { open, openRegional, changeFrame, moveSlider, toggleOption };
+  function startPlayback(): Promise<void> {
+    return page.getByRole('button', { name: t('timeline.play') }).click();
+  }
+
+  return { open, openRegional, changeFrame, moveSlider, toggleOption, startPlayback };
 }
 
 type Scenario = (forecasts: ReturnType<typeof createForecastsPage>, page: Page) => Promise<void>;
@@ -83,6 +87,12 @@ defineForecastScreenshot('wind', async (forecasts, page) => {
   await forecasts.changeFrame(() => page.getByRole('radio', { name: '3000 m' }).click());
   await forecasts.changeFrame(() => forecasts.moveSlider(0.45));
   await pressMap(page, INTERLAKEN);
+});
+
+defineForecastScreenshot('wind-playing', async (forecasts, page) => {
+  await forecasts.openRegional('wind');
+  await forecasts.changeFrame(() => page.getByRole('radio', { name: '1500 m' }).click());
+  await forecasts.changeFrame(forecasts.startPlayback);
 });
 
 defineForecastScreenshot('loading', async (_forecasts, page) => {
