@@ -10,7 +10,7 @@ import { sitesQuery } from '../models/Site/Site';
 import type { AppServices } from '../services/AppServices';
 import type { PushMessage, PushService } from '../services/PushService';
 
-/** Calls `listener` for each entity that enters the selection. The stored copy, or else the first sync, is the baseline. */
+/** Reports each entity that enters the selection. The baseline is the stored copy, or else the first sync. */
 function subscribeToAdditions<Entity extends { id: string }>(
   cache: OfflineCache,
   query: CachedQuery<Entity[]>,

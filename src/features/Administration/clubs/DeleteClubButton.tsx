@@ -8,7 +8,7 @@ import { RemoveButton } from '@/features/Editing/form/RemoveButton';
 
 import { useSiteCountsByClub } from './useSiteCountsByClub';
 
-/** Gives way to an explanation while the club has sites. */
+/** Renders an explanation instead while the club has sites. */
 export function DeleteClubButton({ club }: { club: Club }) {
   const { t } = useTranslation('administration');
   const services = useServices();

@@ -11,7 +11,7 @@ interface MessageScreenProps extends ComponentProps<typeof EmptyState> {
   screenTitle: string;
 }
 
-/** Takes the place of a screen that cannot be shown, and says why. */
+/** Replaces a screen that cannot be shown, and says why. */
 export function MessageScreen({ screenTitle, ...emptyStateProps }: MessageScreenProps) {
   return (
     <ScrollScreen header={<ScreenHeader title={screenTitle} />} isRefreshable>

@@ -8,7 +8,7 @@ import { useServices } from '@/core/services/ServicesContext';
 import { USER_EDIT_OPTIONS } from '@/features/Editing/form/userEditOptions';
 import { useDocumentId } from '@/features/Editing/hooks/useDocumentId';
 
-/** The form keeps the linked landings while the type is landing, in case it is switched back, but does not save them. */
+/** A landing is saved without `landingSiteIds`. The form keeps them, in case the type is switched back. */
 const resolveSiteInput: Resolver<SiteInput> = (values, context, options) => {
   const landingSiteIds = values.type === 'takeoff' ? values.landingSiteIds : [];
   return zodResolver(siteInputSchema)({ ...values, landingSiteIds }, context, options);
