@@ -54,13 +54,15 @@ export interface TakeoffProfile {
   isNearMainRidge: boolean;
 }
 
+export type LandingWind = Pick<SiteForecastHour, 'windKmh' | 'gustKmh'>;
+
 /** One hour at a take-off. A missing or stale input is null. */
 export interface TakeoffConditions {
   takeoff: TakeoffProfile;
   /** Where the mean, gust and direction in `weather` come from. */
   windSource: 'measurement' | 'forecast';
   weather: SiteForecastHour;
-  landingWinds: Pick<SiteForecastHour, 'windKmh' | 'gustKmh'>[];
+  landingWinds: LandingWind[];
   isDaylight: boolean;
   /** Of the main pair. Positive means south Föhn. */
   southMinusNorthHpa: number | null;

@@ -64,17 +64,25 @@ export function findForecastStep(
   };
 }
 
-/** Returns a function that reads the forecast conditions at `site`. */
-export function createConditionsReader(site: Site, { forecasts, sitesById }: AssessmentInputs) {
-  const getSeries = (siteId: string) => forecasts?.seriesById[siteId] ?? '';
-  const takeoffSeries = getSeries(site.id);
-  const landingSeries = site.landingSiteIds.filter((siteId) => sitesById.has(siteId)).map(getSeries);
-  const takeoff: TakeoffProfile = {
+const profileBySite = new WeakMap<Site, TakeoffProfile>();
+
+function getTakeoffProfile(site: Site): TakeoffProfile {
+  const profile = profileBySite.get(site) ?? {
     status: site.status,
     orientationsDeg: site.orientations.map(getOrientationDeg),
     foehnRegion: findFoehnRegion(site),
     isNearMainRidge: isNearMainRidge(site),
   };
+  profileBySite.set(site, profile);
+  return profile;
+}
+
+/** Returns a function that reads the forecast conditions at `site`. */
+export function createConditionsReader(site: Site, { forecasts, sitesById }: AssessmentInputs) {
+  const getSeries = (siteId: string) => forecasts?.seriesById[siteId] ?? '';
+  const takeoffSeries = getSeries(site.id);
+  const landingSeries = site.landingSiteIds.filter((siteId) => sitesById.has(siteId)).map(getSeries);
+  const takeoff = getTakeoffProfile(site);
 
   return ({ hourIndex, southMinusNorthHpa }: ForecastStep, isDaylight: boolean): TakeoffConditions => ({
     takeoff,

@@ -36,7 +36,11 @@ export function getDayCoverage(inputs: AssessmentInputs, date: IsoDate): 'ended'
 }
 
 /** Returns a function that assesses a take-off on `date`. The work that all take-offs share is done once. */
-export function createDayAssessor(inputs: AssessmentInputs, date: IsoDate): (site: Site) => DayAssessment {
+export function createDayAssessor(
+  inputs: AssessmentInputs,
+  date: IsoDate,
+  assessHour = assessTakeoff,
+): (site: Site) => DayAssessment {
   const noonMs = getZurichTimeMs(date, NOON_HOUR);
   const findDaylight = createDaylightLookup(noonMs);
   const remainingHours = listRemainingHours(inputs, noonMs);
@@ -46,7 +50,7 @@ export function createDayAssessor(inputs: AssessmentInputs, date: IsoDate): (sit
     const { sunriseMs, sunsetMs } = findDaylight(site);
     const hours = remainingHours.map(({ hour, timeMs, step }) => {
       const isDaylight = timeMs >= sunriseMs && timeMs + HOUR_MS <= sunsetMs;
-      const { suitability, reasons } = assessTakeoff(readConditions(step, isDaylight), inputs.limits);
+      const { suitability, reasons } = assessHour(readConditions(step, isDaylight), inputs.limits);
       return { hour, suitability, reasons };
     });
     return { date, hours };

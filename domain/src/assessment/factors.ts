@@ -1,6 +1,14 @@
 import { roundToDecimals } from '../common';
 import { calculateAngleDifferenceDeg } from '../geometry';
-import type { AssessmentFactor, AssessmentReason, TakeoffConditions, TakeoffProfile } from './Assessment';
+import {
+  SUITABILITY_SEVERITY,
+  type Assessment,
+  type AssessmentFactor,
+  type AssessmentReason,
+  type LandingWind,
+  type TakeoffConditions,
+  type TakeoffProfile,
+} from './Assessment';
 import type { Limit, WindLimits } from './windLimits';
 
 /** Null when the factor suits. */
@@ -18,6 +26,14 @@ const MISSING_WIND: AssessmentReason = { factor: 'missingWind', suitability: 'un
 const MISSING_FORECAST: AssessmentReason = { factor: 'missingForecast', suitability: 'unknown' };
 const MISSING_FOEHN: AssessmentReason = { factor: 'missingFoehn', suitability: 'unknown' };
 const MISSING_LANDING_WIND: AssessmentReason = { factor: 'missingLandingWind', suitability: 'unknown' };
+
+/** Of two equally severe results, the first. */
+function selectWorseResult(first: FactorResult, second: FactorResult): FactorResult {
+  if (first === null || second === null) {
+    return first ?? second;
+  }
+  return SUITABILITY_SEVERITY[second.suitability] > SUITABILITY_SEVERITY[first.suitability] ? second : first;
+}
 
 /** Compares the rounded value, so that the result agrees with the number on screen. */
 function assessAboveLimit(factor: AssessmentFactor, exactValue: number, limit: Limit): FactorResult {
@@ -42,15 +58,15 @@ function calculateAngleToSlopeDeg(dirDeg: number, { orientationsDeg }: TakeoffPr
   }, 180);
 }
 
-export function assessStatus({ takeoff: { status } }: TakeoffConditions): FactorResult {
+function assessStatus({ takeoff: { status } }: TakeoffConditions): FactorResult {
   return status === 'closed' || status === 'retired' ? { factor: 'closed', suitability: 'unsuitable' } : null;
 }
 
-export function assessDaylight({ isDaylight }: TakeoffConditions): FactorResult {
+function assessDaylight({ isDaylight }: TakeoffConditions): FactorResult {
   return isDaylight ? null : { factor: 'dark', suitability: 'unsuitable' };
 }
 
-export function assessRain({ weather: { precipitationMmPerHour } }: TakeoffConditions): FactorResult {
+function assessRain({ weather: { precipitationMmPerHour } }: TakeoffConditions): FactorResult {
   if (precipitationMmPerHour === null) {
     return MISSING_FORECAST;
   }
@@ -58,7 +74,7 @@ export function assessRain({ weather: { precipitationMmPerHour } }: TakeoffCondi
   return isRaining ? { factor: 'rain', suitability: 'unsuitable', value: precipitationMmPerHour } : null;
 }
 
-export function assessFoehn({ takeoff, southMinusNorthHpa }: TakeoffConditions, limits: WindLimits): FactorResult {
+function assessFoehn({ takeoff, southMinusNorthHpa }: TakeoffConditions, limits: WindLimits): FactorResult {
   if (southMinusNorthHpa === null) {
     return MISSING_FOEHN;
   }
@@ -76,7 +92,7 @@ export function assessFoehn({ takeoff, southMinusNorthHpa }: TakeoffConditions, 
   return null;
 }
 
-export function assessDirection({ takeoff, weather }: TakeoffConditions, limits: WindLimits): FactorResult {
+function assessDirection({ takeoff, weather }: TakeoffConditions, limits: WindLimits): FactorResult {
   const { windKmh, gustKmh, dirDeg } = weather;
   // A missing speed may be calm. The speed factors report it as unknown.
   const mayBeCalm = (windKmh ?? 0) < CALM_WIND_KMH && (gustKmh ?? 0) < CALM_GUST_KMH;
@@ -90,16 +106,16 @@ export function assessDirection({ takeoff, weather }: TakeoffConditions, limits:
   return assessAboveLimit(angleDeg > TAILWIND_ANGLE_DEG ? 'tailwind' : 'crosswind', angleDeg, limits.angleDeg);
 }
 
-export function assessMeanWind({ weather: { windKmh } }: TakeoffConditions, limits: WindLimits): FactorResult {
+function assessMeanWind({ weather: { windKmh } }: TakeoffConditions, limits: WindLimits): FactorResult {
   return windKmh === null ? MISSING_WIND : assessAboveLimit('meanWind', windKmh, limits.meanKmh);
 }
 
-export function assessGust({ weather: { gustKmh } }: TakeoffConditions, limits: WindLimits): FactorResult {
+function assessGust({ weather: { gustKmh } }: TakeoffConditions, limits: WindLimits): FactorResult {
   return gustKmh === null ? MISSING_WIND : assessAboveLimit('gust', gustKmh, limits.gustKmh);
 }
 
 /** Models overstate the spread on thermal days, so in a forecast it gives at most marginal. */
-export function assessGustSpread({ weather, windSource }: TakeoffConditions, limits: WindLimits): FactorResult {
+function assessGustSpread({ weather, windSource }: TakeoffConditions, limits: WindLimits): FactorResult {
   const { windKmh, gustKmh } = weather;
   if (windKmh === null || gustKmh === null) {
     return MISSING_WIND;
@@ -108,12 +124,12 @@ export function assessGustSpread({ weather, windSource }: TakeoffConditions, lim
   return reason && windSource === 'forecast' ? { ...reason, suitability: 'marginal' } : reason;
 }
 
-export function assessUpperWind({ weather: { upperWindKmh } }: TakeoffConditions, limits: WindLimits): FactorResult {
+function assessUpperWind({ weather: { upperWindKmh } }: TakeoffConditions, limits: WindLimits): FactorResult {
   return upperWindKmh === null ? MISSING_FORECAST : assessAboveLimit('upperWind', upperWindKmh, limits.upperWindKmh);
 }
 
 /** An upslope breeze under a wind from behind the ridge can be the return flow of a rotor. */
-export function assessLee({ takeoff, weather: { ridgeWindKmh, ridgeDirDeg } }: TakeoffConditions): FactorResult {
+function assessLee({ takeoff, weather: { ridgeWindKmh, ridgeDirDeg } }: TakeoffConditions): FactorResult {
   if (ridgeWindKmh === null || ridgeDirDeg === null) {
     return MISSING_FORECAST;
   }
@@ -121,10 +137,47 @@ export function assessLee({ takeoff, weather: { ridgeWindKmh, ridgeDirDeg } }: T
   return reason && calculateAngleToSlopeDeg(ridgeDirDeg, takeoff) > LEE_ANGLE_DEG ? reason : null;
 }
 
-export function assessLandingWind(windKmh: number | null, limits: WindLimits): FactorResult {
-  return windKmh === null ? MISSING_LANDING_WIND : assessAboveLimit('landingWind', windKmh, limits.meanKmh);
+function assessLanding({ windKmh, gustKmh }: LandingWind, limits: WindLimits): FactorResult {
+  return selectWorseResult(
+    windKmh === null ? MISSING_LANDING_WIND : assessAboveLimit('landingWind', windKmh, limits.meanKmh),
+    gustKmh === null ? MISSING_LANDING_WIND : assessAboveLimit('landingGust', gustKmh, limits.gustKmh),
+  );
 }
 
-export function assessLandingGust(gustKmh: number | null, limits: WindLimits): FactorResult {
-  return gustKmh === null ? MISSING_LANDING_WIND : assessAboveLimit('landingGust', gustKmh, limits.gustKmh);
+function assessLandings({ landingWinds }: TakeoffConditions, limits: WindLimits): FactorResult {
+  return landingWinds.reduce<FactorResult>(
+    (worstResult, wind) => selectWorseResult(worstResult, assessLanding(wind, limits)),
+    null,
+  );
+}
+
+/** Among equally severe factors the first is named, so causes come before their effects. */
+export const FACTORS = [
+  assessStatus,
+  assessDaylight,
+  assessFoehn,
+  assessRain,
+  assessLee,
+  assessMeanWind,
+  assessGust,
+  assessDirection,
+  assessUpperWind,
+  assessGustSpread,
+  assessLandings,
+];
+
+/** The result of assessTakeoff with only the deciding reason. It stops at the first factor that says no. */
+export function assessDecidingFactor(conditions: TakeoffConditions, limits: WindLimits): Assessment {
+  let decidingReason: AssessmentReason | null = null;
+  // A ranking runs this loop thousands of times, and iterators are slow without a JIT.
+  for (let index = 0; index < FACTORS.length; index += 1) {
+    const reason = FACTORS[index]?.(conditions, limits);
+    if (reason?.suitability === 'unsuitable') {
+      return { suitability: 'unsuitable', reasons: [reason] };
+    }
+    if (reason) {
+      decidingReason = selectWorseResult(decidingReason, reason);
+    }
+  }
+  return { suitability: decidingReason?.suitability ?? 'suitable', reasons: decidingReason ? [decidingReason] : [] };
 }

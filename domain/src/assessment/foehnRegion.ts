@@ -10,6 +10,8 @@ export type FoehnRegion = 'northAlps' | 'southAlps' | 'outsideAlps';
 
 /** Within this distance of the main ridge, both Föhn directions count. */
 const MAIN_RIDGE_ZONE_KM = 15;
+/** A longitude difference that exceeds the zone, for skipping distant ridge segments. */
+const MAIN_RIDGE_ZONE_DEG = 0.25;
 
 /** Coarse, west to east: Mont Cenis, Mont Blanc, Monte Rosa, Simplon, Gotthard, Splügen, Bernina, Reschen, Brenner. */
 // prettier-ignore
@@ -42,6 +44,9 @@ export function findFoehnRegion({ lat, lon }: Position): FoehnRegion {
 }
 
 export function isNearMainRidge({ lat, lon }: Position): boolean {
-  const nearestRidgePoint = alpineRuler.pointOnLine(MAIN_RIDGE, [lon, lat]).point;
-  return alpineRuler.distance([lon, lat], nearestRidgePoint) <= MAIN_RIDGE_ZONE_KM;
+  return MAIN_RIDGE.some((end, index) => {
+    const start = MAIN_RIDGE[index - 1] ?? end;
+    const isInLongitudeRange = lon >= start[0] - MAIN_RIDGE_ZONE_DEG && lon <= end[0] + MAIN_RIDGE_ZONE_DEG;
+    return isInLongitudeRange && alpineRuler.pointToSegmentDistance([lon, lat], start, end) <= MAIN_RIDGE_ZONE_KM;
+  });
 }

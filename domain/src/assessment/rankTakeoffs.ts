@@ -4,6 +4,7 @@ import type { Site } from '../sites';
 import { SUITABILITY_SEVERITY, type AssessmentFactor } from './Assessment';
 import type { AssessmentInputs } from './AssessmentInputs';
 import { createDayAssessor, type HourAssessment } from './createDayAssessor';
+import { assessDecidingFactor } from './factors';
 import { findMainFactor, summariseDay, type DaySummary } from './summariseDay';
 
 export interface RankedTakeoff {
@@ -36,7 +37,7 @@ export function rankTakeoffs(
   inputs: AssessmentInputs,
   { origin, date, maxDistanceM }: RankingOptions,
 ): RankedTakeoff[] {
-  const assessDay = createDayAssessor(inputs, date);
+  const assessDay = createDayAssessor(inputs, date, assessDecidingFactor);
   return [...inputs.sitesById.values()]
     .filter((site) => site.type === 'takeoff')
     .map((site) => ({ site, distanceM: calculateDistanceM(origin, site) }))

@@ -62,33 +62,36 @@ export function encodeForecastHours(hours: SiteForecastHour[]): string {
     .join('');
 }
 
-function decodeSteps(series: string, characterIndex: number): number | null {
-  const stepCount = series.charCodeAt(characterIndex) - ZERO_CHARACTER_CODE;
-  return stepCount >= 0 ? stepCount : null;
+/** The decoded value of each character code. A table is faster than a function without a JIT. */
+function createDecodingTable(convertSteps: (stepCount: number) => number): (number | null)[] {
+  return Array.from({ length: ZERO_CHARACTER_CODE + MAX_STEP_COUNT + 1 }, (_value, characterCode) =>
+    characterCode < ZERO_CHARACTER_CODE ? null : convertSteps(characterCode - ZERO_CHARACTER_CODE),
+  );
 }
 
-function decodeDirection(series: string, characterIndex: number): number | null {
-  const stepCount = decodeSteps(series, characterIndex);
-  return stepCount === null ? null : stepCount * DEGREES_PER_STEP;
-}
+const SPEEDS_KMH = createDecodingTable((stepCount) => stepCount);
+const DIRECTIONS_DEG = createDecodingTable((stepCount) => stepCount * DEGREES_PER_STEP);
+const RATES_MM_PER_HOUR = createDecodingTable((stepCount) => stepCount / STEPS_PER_MM);
 
 /** The part of decodeForecastHour that a landing needs. */
 export function decodeForecastSpeeds(series: string, hourIndex: number): Pick<SiteForecastHour, 'windKmh' | 'gustKmh'> {
   const startIndex = hourIndex * VALUES_PER_HOUR;
-  return { windKmh: decodeSteps(series, startIndex), gustKmh: decodeSteps(series, startIndex + 1) };
+  return {
+    windKmh: SPEEDS_KMH[series.charCodeAt(startIndex)] ?? null,
+    gustKmh: SPEEDS_KMH[series.charCodeAt(startIndex + 1)] ?? null,
+  };
 }
 
 /** Every value is null for an `hourIndex` outside the series. */
 export function decodeForecastHour(series: string, hourIndex: number): SiteForecastHour {
   const startIndex = hourIndex * VALUES_PER_HOUR;
-  const precipitationSteps = decodeSteps(series, startIndex + 6);
   return {
-    windKmh: decodeSteps(series, startIndex),
-    gustKmh: decodeSteps(series, startIndex + 1),
-    dirDeg: decodeDirection(series, startIndex + 2),
-    upperWindKmh: decodeSteps(series, startIndex + 3),
-    ridgeWindKmh: decodeSteps(series, startIndex + 4),
-    ridgeDirDeg: decodeDirection(series, startIndex + 5),
-    precipitationMmPerHour: precipitationSteps === null ? null : precipitationSteps / STEPS_PER_MM,
+    windKmh: SPEEDS_KMH[series.charCodeAt(startIndex)] ?? null,
+    gustKmh: SPEEDS_KMH[series.charCodeAt(startIndex + 1)] ?? null,
+    dirDeg: DIRECTIONS_DEG[series.charCodeAt(startIndex + 2)] ?? null,
+    upperWindKmh: SPEEDS_KMH[series.charCodeAt(startIndex + 3)] ?? null,
+    ridgeWindKmh: SPEEDS_KMH[series.charCodeAt(startIndex + 4)] ?? null,
+    ridgeDirDeg: DIRECTIONS_DEG[series.charCodeAt(startIndex + 5)] ?? null,
+    precipitationMmPerHour: RATES_MM_PER_HOUR[series.charCodeAt(startIndex + 6)] ?? null,
   };
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { SUITABILITY_SEVERITY, type TakeoffConditions } from '../Assessment';
 import { assessTakeoff } from '../assessTakeoff';
+import { assessDecidingFactor } from '../factors';
 import { LIMIT_PRESETS, type WindLimits } from '../windLimits';
 
 const RUN_OPTIONS = { numRuns: 2000 };
@@ -76,6 +77,25 @@ describe('assessTakeoff', () => {
       fc.property(conditionsArbitrary, limitsArbitrary, (conditions, limits) => {
         expect(assessTakeoff({ ...conditions, ...removeInput(conditions) }, limits).suitability).not.toBe('suitable');
       }),
+      RUN_OPTIONS,
+    );
+  });
+});
+
+describe('assessDecidingFactor', () => {
+  it('agrees with assessTakeoff on the result and its first reason', () => {
+    fc.assert(
+      fc.property(
+        conditionsArbitrary,
+        limitsArbitrary,
+        fc.option(fc.nat(5)),
+        (conditions, limits, southMinusNorthHpa) => {
+          const hour = { ...conditions, southMinusNorthHpa };
+          const { suitability, reasons } = assessTakeoff(hour, limits);
+
+          expect(assessDecidingFactor(hour, limits)).toEqual({ suitability, reasons: reasons.slice(0, 1) });
+        },
+      ),
       RUN_OPTIONS,
     );
   });
