@@ -8,8 +8,8 @@ import { assertProductionBundle, type BundledModule } from './assertProductionBu
 import { runExpo } from './runExpo';
 
 const PLATFORMS = ['ios', 'android'] as const;
-const MAX_BYTECODE_MIB = 8;
-const BYTES_PER_MIB = 1024 * 1024;
+const MAX_BYTECODE_MB = 8;
+const BYTES_PER_MB = 1_000_000;
 /** The forecast grid reader is licensed under the GPL, and must stay on the server. */
 const GPL_PACKAGE_SCOPE = '@openmeteo/';
 /** The Hermes compiler has no build for Linux on Arm. */
@@ -31,9 +31,9 @@ function checkBytecodeSize(platform: string, bundleFile: string): void {
     console.log(`${platform}: bytecode size not measured, because Hermes has no compiler for linux-${process.arch}`);
     return;
   }
-  const sizeMib = statSync(bundleFile).size / BYTES_PER_MIB;
-  const summary = `${platform}: ${sizeMib.toFixed(2)} MiB of Hermes bytecode, budget ${MAX_BYTECODE_MIB} MiB`;
-  assert.ok(sizeMib <= MAX_BYTECODE_MIB, summary);
+  const sizeMb = statSync(bundleFile).size / BYTES_PER_MB;
+  const summary = `${platform}: ${sizeMb.toFixed(2)} MB of Hermes bytecode, budget ${MAX_BYTECODE_MB} MB`;
+  assert.ok(sizeMb <= MAX_BYTECODE_MB, summary);
   console.log(summary);
 }
 
