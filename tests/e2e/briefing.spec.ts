@@ -46,6 +46,8 @@ for (const connection of ['offline', 'hanging'] as const) {
     });
 
     await test.step('long press', async () => {
+      // A phone reads tiles from its offline pack. The preview has none, and would wait for them forever.
+      await page.route('**/tiles/**', (route) => route.abort());
       await openMapAt(page, NEAR_NIEDERHORN);
       const sheet = await openAirspaceSheet(page, NEAR_NIEDERHORN);
       await expect(sheet).toContainText(/The lowest floor is .* above the ground/);

@@ -8,7 +8,6 @@ export const EMAGRAM_POINT_LIMITS = { minNameLength: 2, maxNameLength: 80 } as c
 export const emagramPointInputSchema = positionSchema.extend({
   name: z.string().trim().min(EMAGRAM_POINT_LIMITS.minNameLength).max(EMAGRAM_POINT_LIMITS.maxNameLength),
 });
-export type EmagramPointInput = z.infer<typeof emagramPointInputSchema>;
 
 export const emagramPointSchema = emagramPointInputSchema.extend({ id: idSchema });
 export type EmagramPoint = z.infer<typeof emagramPointSchema>;

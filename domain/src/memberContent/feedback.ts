@@ -13,7 +13,6 @@ export const feedbackInputSchema = z.object({
   appVersion: z.string().min(1).max(40),
   diagnostics: z.string().min(1).max(FEEDBACK_LIMITS.maxDiagnosticsLength).nullable(),
 });
-export type FeedbackInput = z.infer<typeof feedbackInputSchema>;
 
 export const feedbackSchema = feedbackInputSchema.extend({
   id: idSchema,

@@ -20,7 +20,6 @@ export const clubInputSchema = z.object({
     .regex(/^https:\/\/\S+$/, 'websiteUrl must start with https:// and contain no spaces')
     .nullable(),
 });
-export type ClubInput = z.infer<typeof clubInputSchema>;
 
 export const clubSchema = clubInputSchema.extend({ id: idSchema });
 export type Club = z.infer<typeof clubSchema>;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size, spacing } from '@/constants/layout';
@@ -16,9 +16,11 @@ interface ScreenHeaderProps {
 
 /** The header of a pushed screen: back button and centred title. */
 export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps) {
+  // The back button's side mirrors the actions' width, which keeps the title centred.
+  const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <Row gap="xs" style={styles.header}>
-      <View style={styles.side}>
+      <View style={[styles.side, { width: actionsWidth }]}>
         <BackButton />
       </View>
       <View style={styles.titles}>
@@ -31,7 +33,9 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps) {
           </AppText>
         )}
       </View>
-      <View style={styles.side}>{actions}</View>
+      <View style={styles.side} onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}>
+        {actions}
+      </View>
     </Row>
   );
 }

@@ -11,11 +11,11 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { AsyncPanel } from '@/components/states/AsyncPanel';
 import { Skeleton } from '@/components/states/Skeleton';
 import { spacing } from '@/constants/layout';
+import { omitOfflineLabel } from '@/core/cache/omitOfflineLabel';
 import { useSessionMemberId } from '@/core/models/Member/Member';
 import { useSiteNote } from '@/core/models/SiteNote/SiteNote';
 import { useAppNavigation } from '@/core/navigation/useAppNavigation';
 
-import { hideOfflineStatus } from '../hideOfflineStatus';
 import { NoteSyncStatus } from './NoteSyncStatus';
 
 function NoteInvitation(buttonProps: { label: string; icon: IconName; onPress: () => void }) {
@@ -46,7 +46,7 @@ export function SiteNoteCard({ site }: { site: Site }) {
       </SectionHeader>
       {isSignedIn ? (
         <AsyncPanel
-          resource={hideOfflineStatus(note)}
+          resource={omitOfflineLabel(note)}
           errorTitle={t('note.loadFailed')}
           skeleton={<Skeleton height={40} />}
           empty={<NoteInvitation label={t('note.add')} icon="plus" onPress={openEditor} />}

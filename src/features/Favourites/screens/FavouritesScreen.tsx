@@ -10,13 +10,13 @@ import { AsyncPanel } from '@/components/states/AsyncPanel';
 import { EmptyState } from '@/components/states/EmptyState';
 import { SkeletonRows } from '@/components/states/SkeletonRows';
 import { spacing } from '@/constants/layout';
+import { omitOfflineLabel } from '@/core/cache/omitOfflineLabel';
 import { useFavourites } from '@/core/models/Favourite/Favourite';
 import { useSessionMemberId } from '@/core/models/Member/Member';
 import { useAppNavigation } from '@/core/navigation/useAppNavigation';
 import { SignInPrompt } from '@/features/SignIn/components/SignInPrompt';
 
 import { FavouriteList } from '../components/list/FavouriteList';
-import { hideOfflineStatus } from '../hideOfflineStatus';
 
 function EmptyFavourites() {
   const { t } = useTranslation('favourites');
@@ -56,7 +56,7 @@ export function FavouritesScreen() {
     <ScrollScreen isRefreshable header={<TabHeader title={t('common:tabs.favourites')} actions={editButton} />}>
       {isSignedIn ? (
         <AsyncPanel
-          resource={hideOfflineStatus(favourites)}
+          resource={omitOfflineLabel(favourites)}
           errorTitle={t('loadFailed')}
           skeleton={
             <Card isList>

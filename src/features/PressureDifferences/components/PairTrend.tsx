@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AsyncPanel } from '@/components/states/AsyncPanel';
 import { Skeleton } from '@/components/states/Skeleton';
 import type { ColorToken } from '@/constants/colors';
-import { omitOfflineLabel } from '@/features/Sites/omitOfflineLabel';
+import { omitOfflineLabel } from '@/core/cache/omitOfflineLabel';
 
 import { usePairTrend } from '../hooks/usePairTrend';
 import { PairNote } from './PairNote';

@@ -4,6 +4,7 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { AsyncPanel } from '@/components/states/AsyncPanel';
 import { SkeletonRows } from '@/components/states/SkeletonRows';
+import { omitOfflineLabel } from '@/core/cache/omitOfflineLabel';
 import { useClub } from '@/core/models/Club/Club';
 import type { RootScreenProps } from '@/core/navigation/routes';
 
@@ -15,7 +16,6 @@ import { ClubTitle } from '../components/club/ClubTitle';
 import { DetailSkeleton } from '../components/DetailSkeleton';
 import { NotFoundCard } from '../components/NotFoundCard';
 import { useClubSites } from '../hooks/useClubSites';
-import { omitOfflineLabel } from '../omitOfflineLabel';
 
 export function ClubScreen({ route }: RootScreenProps<'Club'>) {
   const { clubId } = route.params;

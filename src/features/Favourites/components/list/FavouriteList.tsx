@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ResourceStatusNotice } from '@/components/states/ResourceStatusNotice';
 import { StationRow } from '@/components/wind/StationRow';
+import { omitOfflineLabel } from '@/core/cache/omitOfflineLabel';
 import { useCachedQuery } from '@/core/cache/useCachedQuery';
 import { useFavouriteTargetIds } from '@/core/models/Favourite/Favourite';
 import { useActiveNotices } from '@/core/models/Notice/Notice';
@@ -10,7 +11,6 @@ import { useStations } from '@/core/models/Station/Station';
 import { BriefingCard } from '@/features/Briefing/components/BriefingCard';
 import { useToday } from '@/hooks/useToday';
 
-import { hideOfflineStatus } from '../../hideOfflineStatus';
 import { FavouriteSection } from './FavouriteSection';
 import { FavouriteSiteRow } from './FavouriteSiteRow';
 
@@ -19,7 +19,7 @@ export function FavouriteList({ isEditing }: { isEditing: boolean }) {
   const siteIds = useFavouriteTargetIds('site');
   const stationIds = useFavouriteTargetIds('station');
   // Unlike useSites, this includes retired sites, so that a favourite shows why it left the map.
-  const sites = hideOfflineStatus(useCachedQuery(sitesQuery));
+  const sites = omitOfflineLabel(useCachedQuery(sitesQuery));
   const stations = useStations();
   const noticesBySiteId = useActiveNotices(useToday()).data;
 

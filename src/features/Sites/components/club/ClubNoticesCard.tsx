@@ -8,10 +8,10 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { AsyncPanel } from '@/components/states/AsyncPanel';
 import { Skeleton } from '@/components/states/Skeleton';
 import { spacing } from '@/constants/layout';
+import { omitOfflineLabel } from '@/core/cache/omitOfflineLabel';
 import { useActiveNotices } from '@/core/models/Notice/Notice';
 import { useToday } from '@/hooks/useToday';
 
-import { omitOfflineLabel } from '../../omitOfflineLabel';
 import { NoticeCallout } from '../NoticeCallout';
 import { SiteRow } from '../SiteRow';
 

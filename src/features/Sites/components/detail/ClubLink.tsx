@@ -7,10 +7,9 @@ import { AsyncPanel } from '@/components/states/AsyncPanel';
 import { Skeleton } from '@/components/states/Skeleton';
 import { Touchable } from '@/components/Touchable';
 import { size, spacing } from '@/constants/layout';
+import { omitOfflineLabel } from '@/core/cache/omitOfflineLabel';
 import { useClub } from '@/core/models/Club/Club';
 import { useAppNavigation } from '@/core/navigation/useAppNavigation';
-
-import { omitOfflineLabel } from '../../omitOfflineLabel';
 
 export function ClubLink({ clubId }: { clubId: string }) {
   const { t } = useTranslation('sites');

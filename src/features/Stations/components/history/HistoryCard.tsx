@@ -9,9 +9,9 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { AsyncPanel } from '@/components/states/AsyncPanel';
 import { Skeleton } from '@/components/states/Skeleton';
+import { omitOfflineLabel } from '@/core/cache/omitOfflineLabel';
 import type { Resource } from '@/core/cache/Resource';
 import { useDerivedResource } from '@/core/cache/useDerivedResource';
-import { omitOfflineLabel } from '@/features/Sites/omitOfflineLabel';
 
 import { HistoryChart } from './HistoryChart';
 
