@@ -40,7 +40,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled}
+      disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       style={[styles.button, styles[variant]]}
     >

@@ -25,13 +25,18 @@ export function createCollectionQuery<Entity extends { id: string }>(
   collectionName: string,
   selectCollection: (repositories: Repositories) => SyncedCollection<Entity>,
 ): CollectionQuery<Entity> {
-  return {
+  const query: CollectionQuery<Entity> = {
     key: [collectionName],
     retention: 'permanent',
     refreshIntervalMs: REFRESH_INTERVAL_MS,
     selectCollection,
-    async loadValue({ repositories }, previous) {
-      return applyCollectionChanges(previous, await selectCollection(repositories).fetchChanges(previous?.syncToken));
+    async loadValue({ repositories, cache }, previous) {
+      const changes = await selectCollection(repositories).fetchChanges(previous?.syncToken);
+      const result = applyCollectionChanges(previous, changes);
+      // A listener may have delivered later changes while this request was pending.
+      const currentEntry = cache.getEntry(query);
+      return currentEntry && (currentEntry.syncToken ?? '') > (result.syncToken ?? '') ? currentEntry : result;
     },
   };
+  return query;
 }

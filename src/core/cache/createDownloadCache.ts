@@ -44,29 +44,29 @@ function getPinnedFilePath({ path }: Download): string {
   return `${PINNED_DIRECTORY}/${createFileName(path)}`;
 }
 
-async function readStoredFile<Content>(download: Download, readFile: (path: string) => Promise<Content | null>) {
-  return (await readFile(getFilePath(download))) ?? readFile(getPinnedFilePath(download));
-}
-
 /** Resolves with null for a file that is missing, unreadable or corrupt. */
 async function parseStoredFile<Content, Value>(
   download: Download,
   readFile: (path: string) => Promise<Content | null>,
   parseContent: (content: Content) => Value,
 ): Promise<Value | null> {
-  try {
-    const content = await readStoredFile(download, readFile);
-    return content === null ? null : parseContent(content);
-  } catch (error) {
-    logStorageFailure(error);
-    return null;
+  for (const path of [getFilePath(download), getPinnedFilePath(download)]) {
+    try {
+      const content = await readFile(path);
+      if (content !== null) {
+        return parseContent(content);
+      }
+    } catch (error) {
+      logStorageFailure(error);
+    }
   }
+  return null;
 }
 
 export function createDownloadCache(api: ApiClient, fileStorage: FileStorage): DownloadCache {
   const readBytes = (path: string) => fileStorage.readBytes(path);
   const readText = (path: string) => fileStorage.readText(path);
-  const getUri = (path: string) => fileStorage.getUri(path);
+  const findUri = (download: Download) => parseStoredFile(download, (path) => fileStorage.getUri(path), String);
   let writeCount = 0;
 
   async function deleteFiles(files: StoredFile[]): Promise<void> {
@@ -111,13 +111,13 @@ export function createDownloadCache(api: ApiClient, fileStorage: FileStorage): D
     },
 
     async loadUri(download) {
-      const storedUri = await readStoredFile(download, getUri);
+      const storedUri = await findUri(download);
       if (storedUri !== null) {
         return storedUri;
       }
       await downloadFile(download);
       // With full storage there is no file, and the map loads the content from the backend.
-      return (await readStoredFile(download, getUri)) ?? api.getUrl(download.path);
+      return (await findUri(download)) ?? api.getUrl(download.path);
     },
 
     async pinFile(download) {

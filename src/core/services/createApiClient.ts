@@ -1,10 +1,12 @@
-import { SERVER_TIME_HEADER } from '@favonio/domain';
+import { SERVER_TIME_HEADER, type Clock } from '@favonio/domain';
 
 import type { ServerClock } from './createServerClock';
 import { ApiError, ConnectionError } from './requestErrors';
-import { runWithTimeout } from './requestTimeout';
+import { REQUEST_TIMEOUT_MS, runWithTimeout } from './requestTimeout';
 
 const HTTP_NOT_MODIFIED = 304;
+/** The hosting platform sends these itself, without our headers. */
+const PLATFORM_ERROR_STATUSES = [429, 500, 502, 503, 504];
 
 export type FetchFunction = (url: string, init: RequestInit) => Promise<Response>;
 
@@ -22,26 +24,37 @@ interface ApiClientOptions {
   baseUrl: string;
   fetch: FetchFunction;
   clock: ServerClock;
+  deviceClock: Clock;
 }
 
-export function createApiClient({ baseUrl, fetch, clock }: ApiClientOptions): ApiClient {
+function checkResponse(path: string, { ok, status, headers }: Response): void {
+  // A captive portal answers with a page of its own.
+  if (!headers.has(SERVER_TIME_HEADER) && !PLATFORM_ERROR_STATUSES.includes(status)) {
+    throw new ConnectionError(`The response to GET ${path} has no ${SERVER_TIME_HEADER} header`);
+  }
+  if (!ok && status !== HTTP_NOT_MODIFIED) {
+    throw new ApiError(path, status);
+  }
+}
+
+export function createApiClient({ baseUrl, fetch, clock, deviceClock }: ApiClientOptions): ApiClient {
   function sendRequest<Result>(
     path: string,
     headers: Record<string, string>,
     readResponse: (response: Response) => Promise<Result>,
   ): Promise<Result> {
+    const sentAtMs = deviceClock.getNowMs();
     return runWithTimeout(async (signal) => {
       const throwConnectionError = (cause: unknown): never => {
         throw new ConnectionError(`GET ${path} failed`, { cause });
       };
       const response = await fetch(baseUrl + path, { headers, signal }).catch(throwConnectionError);
-      if (!response.ok && response.status !== HTTP_NOT_MODIFIED) {
-        throw new ApiError(path, response.status);
+      // A suspended app can handle a response hours late, before its timer fires. That server time would set the clock back.
+      const elapsedMs = deviceClock.getNowMs() - sentAtMs;
+      if (elapsedMs > REQUEST_TIMEOUT_MS) {
+        throw new ConnectionError(`The response to GET ${path} was handled after ${elapsedMs} ms`);
       }
-      // A captive portal answers 200 with a page of its own.
-      if (!response.headers.has(SERVER_TIME_HEADER)) {
-        throw new ConnectionError(`The response to GET ${path} has no ${SERVER_TIME_HEADER} header`);
-      }
+      checkResponse(path, response);
       return readResponse(response).catch(throwConnectionError);
     });
   }

@@ -23,7 +23,7 @@ export function createDataServices({
   monotonicClock = { getNowMs: () => performance.now() },
 }: DataServiceOptions) {
   const clock = createServerClock(deviceClock, monotonicClock);
-  const api = createApiClient({ baseUrl: `${functionsUrl}/api`, fetch, clock });
+  const api = createApiClient({ baseUrl: `${functionsUrl}/api`, fetch, clock, deviceClock });
   return {
     functionsUrl,
     clock,

@@ -4,7 +4,7 @@ import { ConnectionError } from './requestErrors';
 
 /** A request that is pending for this long counts as offline, although it continues. */
 export const SLOW_REQUEST_MS = 8 * SECOND_MS;
-const REQUEST_TIMEOUT_MS = 60 * SECOND_MS;
+export const REQUEST_TIMEOUT_MS = 60 * SECOND_MS;
 
 /** Rejects with a ConnectionError after `timeoutMs`, and aborts the signal that `sendRequest` received. */
 export function runWithTimeout<Result>(

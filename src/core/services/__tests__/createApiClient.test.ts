@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@favonio/domain';
 
-import { FakeClock } from '@dev/fakes/FakeClock';
+import { FakeClock, TEST_NOW_MS } from '@dev/fakes/FakeClock';
 
 import { createApiClient, type FetchFunction } from '../createApiClient';
 import { createServerClock } from '../createServerClock';
@@ -9,8 +9,9 @@ import { ConnectionError } from '../requestErrors';
 const SERVER_HEADERS = { 'X-Server-Time': '1900000000000' };
 
 function createTestClient(fetch: FetchFunction) {
-  const clock = createServerClock(new FakeClock(), new FakeClock(0));
-  return { clock, api: createApiClient({ baseUrl: 'https://backend.test', fetch, clock }) };
+  const deviceClock = new FakeClock();
+  const clock = createServerClock(deviceClock, new FakeClock(0));
+  return { clock, deviceClock, api: createApiClient({ baseUrl: 'https://backend.test', fetch, clock, deviceClock }) };
 }
 
 describe('createApiClient', () => {
@@ -22,8 +23,19 @@ describe('createApiClient', () => {
     expect(clock.getNowMs()).toBe(1_900_000_000_000);
   });
 
-  it("treats a captive portal's page as a missing connection", async () => {
-    const { api } = createTestClient(async () => new Response('<html>Log in</html>'));
+  it('does not set the clock back with a response that is handled after a suspension', async () => {
+    const headers = { 'X-Server-Time': String(TEST_NOW_MS) };
+    const { api, clock, deviceClock } = createTestClient(async () => new Response('{}', { headers }));
+    const request = api.fetchJson('/stations');
+
+    deviceClock.advanceTime(120 * MINUTE_MS);
+
+    await expect(request).rejects.toThrow(ConnectionError);
+    expect(clock.getNowMs()).toBe(TEST_NOW_MS + 120 * MINUTE_MS);
+  });
+
+  it.each([200, 403, 511])("treats a captive portal's HTTP %d as a missing connection", async (status) => {
+    const { api } = createTestClient(async () => new Response('<html>Log in</html>', { status }));
 
     await expect(api.fetchBytes('/cells/1')).rejects.toThrow(ConnectionError);
   });

@@ -15,9 +15,14 @@ export function createDeviceFileStorage(): FileStorage {
       const temporaryFile = new File(Paths.cache, `${randomUUID()}.partial`);
       const targetFile = new File(Paths.document, path);
       temporaryFile.create();
-      temporaryFile.write(content);
-      targetFile.parentDirectory.create({ intermediates: true, idempotent: true });
-      await temporaryFile.move(targetFile, { overwrite: true });
+      try {
+        temporaryFile.write(content);
+        targetFile.parentDirectory.create({ intermediates: true, idempotent: true });
+        await temporaryFile.move(targetFile, { overwrite: true });
+      } catch (error) {
+        temporaryFile.delete();
+        throw error;
+      }
     },
 
     readText: async (path) => findFile(path)?.text() ?? null,
