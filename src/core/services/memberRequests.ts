@@ -10,15 +10,20 @@ import {
 import type { z } from 'zod';
 
 import { runFirestoreRequest } from '../cache/createSyncedCollectionRepository';
-import { RefusedRequestError } from './RefusedRequestError';
+import { RefusedRequestError, type RefusalReason } from './RefusedRequestError';
 
-/** runFirestoreRequest that also reports a denial by the security rules as a RefusedRequestError. */
+const REFUSAL_REASON_BY_CODE: Partial<Record<string, RefusalReason>> = {
+  'permission-denied': 'permissionDenied',
+  'invalid-argument': 'invalidRequest',
+};
+
+/** runFirestoreRequest that also reports a denial by the security rules, or invalid data, as a RefusedRequestError. */
 export async function runMemberRequest<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
   try {
     return await runFirestoreRequest(sendRequest);
   } catch (error) {
-    const isDenied = error instanceof FirebaseError && error.code === 'permission-denied';
-    throw isDenied ? new RefusedRequestError('permissionDenied', { cause: error }) : error;
+    const reason = error instanceof FirebaseError ? REFUSAL_REASON_BY_CODE[error.code] : undefined;
+    throw reason ? new RefusedRequestError(reason, { cause: error }) : error;
   }
 }
 

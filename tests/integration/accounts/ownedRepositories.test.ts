@@ -36,6 +36,12 @@ describe('favourite repository', () => {
     await expect(write).rejects.toMatchObject({ name: 'RefusedRequestError', reason: 'permissionDenied' });
   });
 
+  it('reports an invalid document id as a RefusedRequestError', async () => {
+    const write = repository.saveDocument(createTestFavourite('site', 'a/b', 'owner'));
+
+    await expect(write).rejects.toMatchObject({ name: 'RefusedRequestError', reason: 'invalidRequest' });
+  });
+
   it('rejects an offline read instead of returning an empty list', async () => {
     const client = getClient('otherMember');
     await disableNetwork(client);

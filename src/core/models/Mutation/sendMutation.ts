@@ -2,13 +2,13 @@ import { applyMutations, type Mutation, type OwnedCollectionName } from '@favoni
 
 import type { OfflineCache } from '@/core/cache/createOfflineCache';
 import type { AppServices } from '@/core/services/AppServices';
-import { ConnectionError } from '@/core/services/requestErrors';
+import { RefusedRequestError } from '@/core/services/RefusedRequestError';
 
 import { createMemberQuery, getSessionMemberId } from '../Member/Member';
 import { markMutationRefused, removeMutations } from './mutationQueue';
 import { createOwnedDataSource, type OwnedCollections } from './createOwnedDataSource';
 
-type SendResult = 'confirmed' | 'unreachable' | 'refused';
+type SendResult = 'confirmed' | 'retryable' | 'refused';
 
 /** Resolves with the mutation as the server applied it. */
 async function writeToServer<Name extends OwnedCollectionName>(
@@ -44,6 +44,11 @@ async function updateStoredCopy(cache: OfflineCache, mutation: Mutation): Promis
   }
 }
 
+/** After its member's session has ended, a write is refused for its missing token and not for its content. */
+function isFinalRefusal(error: unknown, { memberId }: Mutation): boolean {
+  return error instanceof RefusedRequestError && (memberId === null || memberId === getSessionMemberId());
+}
+
 function containsTypedText({ document }: Mutation): boolean {
   return document !== null && 'text' in document;
 }
@@ -56,8 +61,8 @@ export async function sendMutation({ repositories, cache }: AppServices, mutatio
     await dequeueMutation();
     return 'confirmed';
   } catch (error) {
-    if (error instanceof ConnectionError) {
-      return 'unreachable';
+    if (!isFinalRefusal(error, mutation)) {
+      return 'retryable';
     }
     await (containsTypedText(mutation) ? markMutationRefused(mutation) : dequeueMutation());
     return 'refused';

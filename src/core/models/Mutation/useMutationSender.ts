@@ -35,7 +35,7 @@ export function useMutationSender(onRefused: (mutation: Mutation) => void): void
       const result = await sendMutation(services, mutation);
       if (result === 'refused') {
         reportRefusal(mutation);
-      } else if (result === 'unreachable' && isActive) {
+      } else if (result === 'retryable' && isActive) {
         retryTimer = setTimeout(() => void sendWithRetry(mutation), RETRY_DELAY_MS);
       }
     }

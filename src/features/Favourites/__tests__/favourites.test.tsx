@@ -1,10 +1,11 @@
-import type { Favourite } from '@favonio/domain';
+import { MINUTE_MS, type Favourite } from '@favonio/domain';
 import { screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 
 import { getFavouriteSiteIds } from '@/core/models/Favourite/Favourite';
 import { RefusedRequestError } from '@/core/services/RefusedRequestError';
+import { advanceTime } from '@tests/support/app/advanceTime';
 import { pressButton } from '@tests/support/app/controlActions';
 import { createFlyingDayServices, niederhorn } from '@tests/support/app/createFlyingDayServices';
 import { renderWithSession, restartWithSession, setOnline } from '@tests/support/app/renderWithSession';
@@ -57,6 +58,16 @@ describe('FavouriteButton', () => {
 
     expect(screen.getByRole('button', { name: 'Remove from favourites' })).toBeVisible();
     expect(getFavouriteSiteIds(services.cache)).toEqual(['niederhorn']);
+  });
+
+  it('sends the change again after a server error', async () => {
+    const { services, repository } = await renderAsMember(button, []);
+    jest.spyOn(repository, 'saveDocument').mockRejectedValueOnce(new Error('HTTP 500'));
+    await pressButton('Add to favourites');
+
+    await advanceTime(services, MINUTE_MS);
+
+    expect(repository.getEntities()).toEqual([SITE_FAVOURITE]);
   });
 
   it('reports and reverts a refused change', async () => {

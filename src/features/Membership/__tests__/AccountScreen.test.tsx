@@ -4,6 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { getSessionMemberId, setSessionMemberId } from '@/core/models/Member/Member';
 import { enqueueMutation } from '@/core/models/Mutation/Mutation';
+import { RefusedRequestError } from '@/core/services/RefusedRequestError';
 import { advanceTime, flushUpdates } from '@tests/support/app/advanceTime';
 import { pressButton } from '@tests/support/app/controlActions';
 import { createTestServices, type TestServices } from '@tests/support/app/createTestServices';
@@ -84,8 +85,8 @@ describe('sign-out', () => {
     expect(await readStorage()).not.toMatch(MEMBER_DATA_PATTERN);
   });
 
-  it('is completed at the next start if the app was killed after its first step', async () => {
-    const services = await renderAccountWithQueuedNote();
+  it('is completed at the next start if the app was killed before the stored copies were removed', async () => {
+    const services = await renderAccount();
     act(() => setSessionMemberId(null));
 
     await restartWithSession(<AccountScreen />, services);
@@ -128,6 +129,37 @@ describe('a revoked session', () => {
     await advanceTime(services, 16 * MINUTE_MS);
 
     expect(getSessionMemberId()).toBe('mira');
+  });
+});
+
+describe('a user that Firebase Auth drops after a server error', () => {
+  async function signInAgain(services: TestServices): Promise<void> {
+    await restartWithSession(<AccountScreen />, services);
+    await setOnline(services, true);
+    await act(() => signInTestMember(services));
+    await flushUpdates();
+  }
+
+  it('has a queued change sent after the next sign-in', async () => {
+    const services = await renderAccountWithQueuedNote();
+    await act(() => services.repositories.account.signOut());
+
+    await signInAgain(services);
+
+    expect(services.repositories.siteNotes.getEntities()).toContainEqual(QUEUED_NOTE);
+  });
+
+  it('has a change sent again that the rules denied for lack of a token', async () => {
+    const services = await renderAccount();
+    jest.spyOn(services.repositories.siteNotes, 'saveDocument').mockImplementationOnce(async () => {
+      await services.repositories.account.signOut();
+      throw new RefusedRequestError('permissionDenied');
+    });
+    await queueNote();
+
+    await signInAgain(services);
+
+    expect(services.repositories.siteNotes.getEntities()).toContainEqual(QUEUED_NOTE);
   });
 });
 
