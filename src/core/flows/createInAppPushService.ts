@@ -2,7 +2,7 @@ import { getZurichDate, isNoticeActive, type Notice, type Site } from '@favonio/
 
 import { createListenerSet } from '@/utils/createListenerSet';
 
-import type { CachedQuery } from '../cache/CachedQuery';
+import type { CachedQuery, CacheEntry } from '../cache/CachedQuery';
 import type { OfflineCache } from '../cache/createOfflineCache';
 import { getFavouriteSiteIds } from '../models/Favourite/Favourite';
 import { noticesQuery } from '../models/Notice/Notice';
@@ -14,33 +14,34 @@ import type { PushMessage, PushService } from '../services/PushService';
 function subscribeToAdditions<Entity extends { id: string }>(
   cache: OfflineCache,
   query: CachedQuery<Entity[]>,
-  selectEntities: (entities: Entity[]) => Entity[],
+  selectEntities: (entry: CacheEntry<Entity[]>) => Entity[],
   listener: (entity: Entity) => void,
 ): void {
   const storedEntry = cache.getEntry(query);
-  let previousSelection = storedEntry && selectEntities(storedEntry.value);
+  let previousSelection = storedEntry && selectEntities(storedEntry);
 
   cache.subscribeToEntry(query, (entry) => {
-    const selection = selectEntities(entry.value);
+    const selection = selectEntities(entry);
     const knownIds = new Set((previousSelection ?? selection).map(({ id }) => id));
     previousSelection = selection;
     selection.filter(({ id }) => !knownIds.has(id)).forEach((entity) => listener(entity));
   });
 }
 
-function selectClosedSites(sites: Site[]): Site[] {
+function selectClosedSites({ value: sites }: CacheEntry<Site[]>): Site[] {
   return sites.filter(({ status }) => status === 'closed' || status === 'retired');
 }
 
+/** Uses the date of the sync, so that a notice that began while the app was closed is not in the baseline. */
+function selectActiveNotices({ value: notices, syncedAtMs }: CacheEntry<Notice[]>): Notice[] {
+  const syncDate = getZurichDate(syncedAtMs);
+  return notices.filter((notice) => isNoticeActive(notice, syncDate));
+}
+
 /** Derives messages from the synced sites and notices, so it delivers only while the app runs. */
-export function createInAppPushService({ cache, clock }: Pick<AppServices, 'cache' | 'clock'>): PushService {
+export function createInAppPushService({ cache }: Pick<AppServices, 'cache'>): PushService {
   const messages = createListenerSet<PushMessage>();
   let isRegistered = false;
-
-  function selectActiveNotices(notices: Notice[]): Notice[] {
-    const today = getZurichDate(clock.getNowMs());
-    return notices.filter((notice) => isNoticeActive(notice, today));
-  }
 
   function deliverIfFavourite(type: PushMessage['type'], siteId: string): void {
     const site = cache.getEntry(sitesQuery)?.value.find(({ id }) => id === siteId);

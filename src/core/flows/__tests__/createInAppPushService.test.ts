@@ -1,4 +1,4 @@
-import type { Notice, Site } from '@favonio/domain';
+import { DAY_MS, type Notice, type Site } from '@favonio/domain';
 
 import { useFavourites } from '@/core/models/Favourite/Favourite';
 import { noticesQuery } from '@/core/models/Notice/Notice';
@@ -27,6 +27,7 @@ async function setUpPushService() {
   return {
     push,
     messages,
+    deviceClock: services.deviceClock,
     syncSite: (overrides?: Partial<Site>) =>
       services.cache.setEntry(sitesQuery, { value: [createTestSite(overrides)] }),
     syncNotices: (...notices: Notice[]) => services.cache.setEntry(noticesQuery, { value: notices }),
@@ -68,6 +69,19 @@ describe('with a stored copy', () => {
     await push.register();
 
     syncNotices(createTestNotice({ id: 'new' }));
+
+    expect(messages).toEqual([{ type: 'noticeAdded', siteId: 'niederhorn', siteName: 'Niederhorn' }]);
+  });
+
+  it('delivers a stored notice whose first day came while the app was closed', async () => {
+    const { push, messages, deviceClock, syncSite, syncNotices } = await setUpPushService();
+    const notice = createTestNotice({ validFrom: '2027-04-17' });
+    syncSite();
+    syncNotices(notice);
+    deviceClock.advanceTime(DAY_MS);
+    await push.register();
+
+    syncNotices(notice);
 
     expect(messages).toEqual([{ type: 'noticeAdded', siteId: 'niederhorn', siteName: 'Niederhorn' }]);
   });
