@@ -7,15 +7,17 @@ export const SIGN_IN_LIMITS = {
   codeLength: 8,
   codeLifetimeMinutes: 10,
   maxAttemptCount: 5,
-  maxHourlyRequestsPerAddress: 5,
-  maxDailyRequests: 20,
+  maxHourlyRequestsPerMemberAndAddress: 5,
+  maxDailyRequestsPerMember: 20,
+  /** Admits a whole club behind one router, and stops one client from mailing the whole register. */
+  maxDailyRequestsPerAddress: 300,
 } as const;
 
 /** The card prints the member number in groups, and pasted text often carries spaces. */
 const textWithoutSpacesSchema = z.string().overwrite((text) => text.replace(/\s/g, ''));
 
 export const signInRequestSchema = z.object({
-  memberNo: textWithoutSpacesSchema.pipe(memberNoSchema),
+  memberNo: textWithoutSpacesSchema.toUpperCase().pipe(memberNoSchema),
   /** The language of the mail. */
   language: languageSchema,
 });

@@ -38,7 +38,8 @@ export const memberImport: ImportKind<z.infer<typeof memberRowSchema>> = {
   schema: memberRowSchema,
   cellParsers: {
     id: parseDigitString,
-    memberNo: parseDigitString,
+    // Sign-in looks the number up in upper case.
+    memberNo: (text) => parseDigitString(text).toUpperCase(),
     firstName: parseText,
     lastName: parseText,
     birthDate: parseDate,

@@ -42,6 +42,14 @@ describe('sign-in mail', () => {
     expect(mails).toHaveLength(1);
   });
 
+  it('is sent for a member number that is typed in lower case', async () => {
+    const { requestCode, mails } = await setUpAccountTest({ memberNo: 'D-417' });
+
+    await requestCode({ memberNo: 'd-417' });
+
+    expect(mails).toHaveLength(1);
+  });
+
   it('is not sent for an unknown member number', async () => {
     const { requestCode, mails } = await setUpAccountTest();
 
@@ -207,6 +215,22 @@ describe('requestSignInCode', () => {
 
     clock.advanceTime(DAY_MS - 1);
     await expect(requestChallenge()).rejects.toMatchObject(RATE_LIMIT_ERROR);
+    clock.advanceTime(1);
+    await expect(requestChallenge()).resolves.toHaveProperty('challengeId');
+  });
+
+  it('accepts 300 requests in 24 hours from one address across all member numbers', async () => {
+    const { clock, firestore, requestChallenge } = await setUpAccountTest();
+    await requestChallenge({ memberNo: '1' });
+    // Copying the logged request is much faster than sending 298 more.
+    for (const log of (await firestore.collection('signInRateLimits').get()).docs) {
+      await log.ref.update({ requests: range(299).flatMap(() => log.get('requests')) });
+    }
+    await requestChallenge({ memberNo: '2' });
+
+    clock.advanceTime(DAY_MS - 1);
+    await expect(requestChallenge()).rejects.toMatchObject(RATE_LIMIT_ERROR);
+    await expect(requestChallenge({ forwardedFor: '192.0.2.2' })).resolves.toHaveProperty('challengeId');
     clock.advanceTime(1);
     await expect(requestChallenge()).resolves.toHaveProperty('challengeId');
   });

@@ -1,5 +1,4 @@
 import { signInAttemptSchema, signInRequestSchema } from '@favonio/domain';
-import type { Request } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import type { AccountContext } from '../../services/accounts/AccountContext';
@@ -8,11 +7,7 @@ import { createSignInService } from '../../services/accounts/createSignInService
 import { deleteAccount } from '../../services/accounts/deleteAccount';
 import { createCallable } from './createCallable';
 import { createMemberCallable } from './createMemberCallable';
-
-/** The platform appends the address that it saw to X-Forwarded-For. Earlier entries come from the client. */
-function getClientAddress(request: Request): string {
-  return request.get('X-Forwarded-For')?.split(',').at(-1)?.trim() ?? 'unknown';
-}
+import { getClientAddress } from './getClientAddress';
 
 export function createAccountCallables(context: AccountContext) {
   const { secrets } = context.accounts;
@@ -23,7 +18,8 @@ export function createAccountCallables(context: AccountContext) {
     requestSignInCode: createCallable(
       context,
       { inputSchema: signInRequestSchema, secrets: secrets.signIn },
-      (input, { rawRequest }) => signInService.createChallenge(input, getClientAddress(rawRequest)),
+      (input, { rawRequest }) =>
+        signInService.createChallenge(input, getClientAddress(rawRequest.get('X-Forwarded-For'))),
     ),
     verifySignInCode: createCallable(
       context,

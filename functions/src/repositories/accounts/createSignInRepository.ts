@@ -14,6 +14,11 @@ export type StoredChallenge = z.infer<typeof storedChallengeSchema>;
 const loggedRequestSchema = z.object({ timeMs: epochMsSchema, addressHmac: z.string() });
 export type LoggedRequest = z.infer<typeof loggedRequestSchema>;
 
+const requestLogSchema = z.array(loggedRequestSchema).optional();
+
+/** The requests for one member number, and those from one client address. */
+export type RequestLogs = Record<'member' | 'address', LoggedRequest[]>;
+
 /** Each document has an `expiresAt` timestamp for Firestore's TTL policy. */
 export function createSignInRepository(firestore: Firestore) {
   const challenges = firestore.collection('signInChallenges');
@@ -50,16 +55,23 @@ export function createSignInRepository(firestore: Firestore) {
       });
     },
 
-    /** Atomic. If `getNextRequests` throws, the log is unchanged. */
-    updateRequestLog(
-      logId: string,
+    /** Atomic. If `getNextLogs` throws, both logs are unchanged. */
+    updateRequestLogs(
+      logIds: Record<keyof RequestLogs, string>,
       expiresAtMs: number,
-      getNextRequests: (requests: LoggedRequest[]) => LoggedRequest[],
+      getNextLogs: (logs: RequestLogs) => RequestLogs,
     ): Promise<void> {
+      const memberLog = rateLimits.doc(logIds.member);
+      const addressLog = rateLimits.doc(logIds.address);
+      const expiresAt = Timestamp.fromMillis(expiresAtMs);
       return firestore.runTransaction(async (transaction) => {
-        const snapshot = await transaction.get(rateLimits.doc(logId));
-        const requests = getNextRequests(z.array(loggedRequestSchema).parse(snapshot.get('requests') ?? []));
-        transaction.set(snapshot.ref, { requests, expiresAt: Timestamp.fromMillis(expiresAtMs) });
+        const snapshots = await transaction.getAll(memberLog, addressLog);
+        const [member = [], address = []] = snapshots.map((snapshot) =>
+          requestLogSchema.parse(snapshot.get('requests')),
+        );
+        const nextLogs = getNextLogs({ member, address });
+        transaction.set(memberLog, { requests: nextLogs.member, expiresAt });
+        transaction.set(addressLog, { requests: nextLogs.address, expiresAt });
       });
     },
   };

@@ -1,21 +1,24 @@
 import { DAY_MS, HOUR_MS, SIGN_IN_LIMITS } from '@favonio/domain';
 
-import type { LoggedRequest } from '../../repositories/accounts/createSignInRepository';
+import type { LoggedRequest, RequestLogs } from '../../repositories/accounts/createSignInRepository';
 import { ServiceError } from '../ServiceError';
 
-const { maxDailyRequests, maxHourlyRequestsPerAddress } = SIGN_IN_LIMITS;
-
-/** Adds `request` to one member number's log of the last 24 hours, or throws if a sliding-window limit is reached. */
-export function appendSignInRequest(requests: LoggedRequest[], request: LoggedRequest): LoggedRequest[] {
-  const dailyRequests = requests.filter(({ timeMs }) => request.timeMs - timeMs < DAY_MS);
-  const hourlyAddressRequests = dailyRequests.filter(
-    ({ timeMs, addressHmac }) => addressHmac === request.addressHmac && request.timeMs - timeMs < HOUR_MS,
-  );
-  if (dailyRequests.length >= maxDailyRequests || hourlyAddressRequests.length >= maxHourlyRequestsPerAddress) {
-    throw new ServiceError(
-      'rateLimited',
-      `A memberNo allows ${maxHourlyRequestsPerAddress} requests an hour per address and ${maxDailyRequests} a day`,
-    );
+function assertBelowLimit(requests: LoggedRequest[], limitName: keyof typeof SIGN_IN_LIMITS): void {
+  if (requests.length >= SIGN_IN_LIMITS[limitName]) {
+    throw new ServiceError('rateLimited', `The request exceeds ${limitName}=${SIGN_IN_LIMITS[limitName]}`);
   }
-  return [...dailyRequests, request];
+}
+
+/** Adds `request` to both logs of the last 24 hours, or throws if a sliding-window limit is reached. */
+export function appendSignInRequest(logs: RequestLogs, request: LoggedRequest): RequestLogs {
+  const selectRecentRequests = (requests: LoggedRequest[], windowMs: number) =>
+    requests.filter(({ timeMs }) => request.timeMs - timeMs < windowMs);
+  const memberRequests = selectRecentRequests(logs.member, DAY_MS);
+  const addressRequests = selectRecentRequests(logs.address, DAY_MS);
+  const memberAndAddressRequests = memberRequests.filter(({ addressHmac }) => addressHmac === request.addressHmac);
+
+  assertBelowLimit(selectRecentRequests(memberAndAddressRequests, HOUR_MS), 'maxHourlyRequestsPerMemberAndAddress');
+  assertBelowLimit(memberRequests, 'maxDailyRequestsPerMember');
+  assertBelowLimit(addressRequests, 'maxDailyRequestsPerAddress');
+  return { member: [...memberRequests, request], address: [...addressRequests, request] };
 }

@@ -44,8 +44,12 @@ export function createSignInService(context: AccountContext) {
   /** Never looks the member up, so neither the response nor its duration reveals whether `memberNo` exists. */
   async function createChallenge(request: SignInRequest, clientAddress: string): Promise<SignInChallenge> {
     const nowMs = clock.getNowMs();
-    await signInRepository.updateRequestLog(calculateHmac('memberNo', request.memberNo), nowMs + DAY_MS, (requests) =>
-      appendSignInRequest(requests, { timeMs: nowMs, addressHmac: calculateHmac('address', clientAddress) }),
+    const logIds = {
+      member: calculateHmac('memberNo', request.memberNo),
+      address: calculateHmac('address', clientAddress),
+    };
+    await signInRepository.updateRequestLogs(logIds, nowMs + DAY_MS, (logs) =>
+      appendSignInRequest(logs, { timeMs: nowMs, addressHmac: logIds.address }),
     );
     const challengeId = randomUUID();
     await signInRepository.createChallenge(challengeId, {
