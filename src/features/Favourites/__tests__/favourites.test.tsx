@@ -160,6 +160,15 @@ describe('FavouritesScreen', () => {
     expect(screen.getByRole('button', { name: /^Niederhorn/ })).toHaveTextContent(/—No reading/);
   });
 
+  it('reports notices that did not load, since their badges are then missing', async () => {
+    const services = createFlyingDayServices();
+    jest.spyOn(services.repositories.notices, 'fetchChanges').mockRejectedValue(new Error('HTTP 500'));
+
+    await renderAsMember(favouritesScreen, [SITE_FAVOURITE], services);
+
+    expect(screen.getByText('Notices did not load')).toBeVisible();
+  });
+
   it('shows the stored list with its sync time after an offline restart', async () => {
     const { services } = await renderAsMember(favouritesScreen, [STATION_FAVOURITE]);
     await setOnline(services, false);

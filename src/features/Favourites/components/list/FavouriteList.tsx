@@ -15,19 +15,26 @@ import { FavouriteSection } from './FavouriteSection';
 import { FavouriteSiteRow } from './FavouriteSiteRow';
 
 export function FavouriteList({ isEditing }: { isEditing: boolean }) {
-  const { t } = useTranslation('favourites');
+  const { t } = useTranslation(['favourites', 'siteEditor']);
   const siteIds = useFavouriteTargetIds('site');
   const stationIds = useFavouriteTargetIds('station');
   // Unlike useSites, this includes retired sites, so that a favourite shows why it left the map.
   const sites = omitOfflineLabel(useCachedQuery(sitesQuery));
   const stations = useStations();
-  const noticesBySiteId = useActiveNotices(useToday()).data;
+  const notices = omitOfflineLabel(useActiveNotices(useToday()));
 
   return (
     <>
       <BriefingCard siteIds={siteIds} stationIds={stationIds} />
       <ResourceStatusNotice state={stations} hasData={stations.data !== undefined} errorTitle={t('windFailed')} />
       <ResourceStatusNotice state={sites} hasData={sites.data !== undefined} errorTitle={t('sites.loadFailed')} />
+      {sites.data && siteIds.length > 0 && (
+        <ResourceStatusNotice
+          state={notices}
+          hasData={notices.data !== undefined}
+          errorTitle={t('siteEditor:notices.loadFailed')}
+        />
+      )}
       <FavouriteSection
         kind="site"
         targetIds={siteIds}
@@ -36,7 +43,7 @@ export function FavouriteList({ isEditing }: { isEditing: boolean }) {
         renderRow={(site) => (
           <FavouriteSiteRow
             site={site}
-            noticeCount={noticesBySiteId?.get(site.id)?.length ?? 0}
+            noticeCount={notices.data?.get(site.id)?.length ?? 0}
             isWindVisible={!isEditing}
           />
         )}
