@@ -16,11 +16,11 @@ const MAX_INSTANCE_COUNT = 10;
 
 /** All Cloud Functions, by their deployed names. */
 export function createFunctions(dependencies: BackendDependencies) {
-  setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: MAX_INSTANCE_COUNT });
+  setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: MAX_INSTANCE_COUNT, memory: '512MiB' });
   const jobs = createScheduledJobs(dependencies);
   return {
     api: onRequest({ memory: '1GiB' }, createApiApp(dependencies)),
-    tiles: onRequest({ memory: '512MiB' }, createHttpApp(dependencies, [createTileRouter(dependencies)])),
+    tiles: onRequest(createHttpApp(dependencies, [createTileRouter(dependencies)])),
     ...createAccountCallables(dependencies),
     ...createAccountTriggers(dependencies),
     ...createAdministrationCallables(dependencies),

@@ -25,6 +25,7 @@ export function FormScreen({ header, scrollRef, footer, children }: FormScreenPr
         bottomOffset={KEYBOARD_CLEARANCE}
         contentContainerStyle={[contentPadding, { gap: spacing.lg }]}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
       >
         {children}
       </KeyboardAwareScrollView>
