@@ -4,7 +4,8 @@ export function calculateSmoothstep(start: number, end: number, value: number): 
   return fraction * fraction * (3 - 2 * fraction);
 }
 
-/** 1 at the origin and 1/e at distance 1. */
+/** 1 at the origin, 1/e at distance 1, and 0 from distance 4. */
 export function calculateGaussian(x: number, y = 0): number {
-  return Math.exp(-x * x - y * y);
+  const squaredDistance = x * x + y * y;
+  return squaredDistance < 16 ? Math.exp(-squaredDistance) : 0;
 }

@@ -1,11 +1,14 @@
 import { projectToMercator, type Position } from '@favonio/domain';
 
+import { calculateSmoothstep } from '../procedural/curves';
+
 /** The sample map measures in cells of about 300 m. The Web Mercator world is this many cells wide. */
 export const WORLD_WIDTH_CELLS = 92_160;
 export const CELL_SIZE_M = 298;
 export const GRID_ORIGIN = { x: 47_488, y: 32_000 };
 export const GRID_WIDTH = 1408;
 export const GRID_HEIGHT = 1024;
+const EDGE_FADE_CELLS = 40;
 
 /** Cells east and south of GRID_ORIGIN. */
 export interface GridPoint {
@@ -20,6 +23,11 @@ export interface Vertex extends GridPoint {
 export function projectToGrid(position: Position): GridPoint {
   const { x, y } = projectToMercator(position);
   return { x: x * WORLD_WIDTH_CELLS - GRID_ORIGIN.x, y: y * WORLD_WIDTH_CELLS - GRID_ORIGIN.y };
+}
+
+/** 1 inside the grid, falling to 0 at its edges. */
+export function calculateEdgeFade(x: number, y: number): number {
+  return calculateSmoothstep(0, EDGE_FADE_CELLS, Math.min(x, y, GRID_WIDTH - x, GRID_HEIGHT - y));
 }
 
 /** One number per cell, row by row. Coordinates outside the grid read the nearest edge. */

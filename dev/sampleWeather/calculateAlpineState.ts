@@ -44,6 +44,12 @@ function calculateRidgeLat(lon: number): number {
   return 46.62 + 0.32 * offsetDeg - 0.165 * Math.sqrt(offsetDeg * offsetDeg + 0.2);
 }
 
+/** A band from the south-west to the north-east, parallel to the Jura. */
+function calculateLocalShowerFraction(lat: number, lon: number): number {
+  const eastOffsetDeg = lon - SHOWER_AREA_CENTRE.lon;
+  return calculateGaussian(eastOffsetDeg / 2.5, (lat - SHOWER_AREA_CENTRE.lat - 0.25 * eastOffsetDeg) / 0.45);
+}
+
 export function calculateAlpineState({ lat, lon }: Position, keyframe: AlpineKeyframe): AlpineState {
   const ridgeDistanceDeg = lat - calculateRidgeLat(lon);
   const alongRidgeFraction = 1 - calculateSmoothstep(2.5, 6.5, Math.abs(lon - 9.8));
@@ -55,10 +61,8 @@ export function calculateAlpineState({ lat, lon }: Position, keyframe: AlpineKey
   const flowSign = Math.sign(keyframe.southExcessHpa);
   const leeDistanceDeg = flowSign * ridgeDistanceDeg;
   const foehnFraction = alongRidgeFraction * calculateSmoothstep(2, 9, Math.abs(keyframe.southExcessHpa));
-  const localShowerFraction = calculateGaussian(
-    (lon - SHOWER_AREA_CENTRE.lon) / 2.5,
-    (lat - SHOWER_AREA_CENTRE.lat) / 0.45,
-  );
+  const windwardFraction = calculateGaussian((leeDistanceDeg + 0.45) / 0.42, (lon - GOTTHARD_LON) / 2.6);
+  const localShowerFraction = calculateLocalShowerFraction(lat, lon);
 
   return {
     influenceFraction,
@@ -69,7 +73,7 @@ export function calculateAlpineState({ lat, lon }: Position, keyframe: AlpineKey
     },
     pressureAnomalyHpa: (-keyframe.southExcessHpa / 2) * northSideSign * barrierFraction,
     foehnNorthwardKmh: flowSign * MAX_FOEHN_KMH * foehnFraction * calculateGaussian((leeDistanceDeg - 0.3) / 0.3),
-    upslopeFraction: foehnFraction * calculateGaussian((leeDistanceDeg + 0.45) / 0.42, (lon - GOTTHARD_LON) / 2.6),
+    upslopeFraction: Math.max(foehnFraction * windwardFraction, 0.6 * localShowerFraction),
     showerFraction: Math.max(influenceFraction * keyframe.showerFraction, Math.min(1, 1.8 * localShowerFraction)),
     inversionK: influenceFraction * keyframe.inversionK,
   };

@@ -1,7 +1,7 @@
 import { TILE_SIZE_PX } from '@favonio/domain';
 
 import { calculateSmoothstep } from '../../procedural/curves';
-import { Grid } from '../grid';
+import { calculateEdgeFade, Grid } from '../grid';
 import { MIN_COVERAGE, type Terrain } from '../terrain/createTerrain';
 import type { TileViewport } from './tileViewport';
 
@@ -37,9 +37,5 @@ export function sampleTile(terrain: Terrain, viewport: TileViewport): TileSample
 }
 
 function calculateOpacity(coverage: Grid, x: number, y: number): number {
-  const edgeDistanceCells = Math.min(x, y, coverage.width - x, coverage.height - y);
-  return (
-    calculateSmoothstep(0, 40, edgeDistanceCells) *
-    calculateSmoothstep(MIN_COVERAGE, 0.3, coverage.interpolateBilinear(x, y))
-  );
+  return calculateEdgeFade(x, y) * calculateSmoothstep(MIN_COVERAGE, 0.3, coverage.interpolateBilinear(x, y));
 }

@@ -1,10 +1,11 @@
+import { interpolateLinear } from '@favonio/domain';
 import { blur2 } from 'd3-array';
 
 import { createSeededRandom } from '../../procedural/createSeededRandom';
 import { calculateSmoothstep } from '../../procedural/curves';
 import { calculateNoise } from '../calculateNoise';
 import type { Geography } from '../geography/readGeography';
-import { Grid, type Vertex } from '../grid';
+import { calculateEdgeFade, Grid, type Vertex } from '../grid';
 import { erodeTerrain } from './erodeTerrain';
 import { fillPolygon } from './fillPolygon';
 import { fillUnknownCells } from './fillUnknownCells';
@@ -12,6 +13,8 @@ import { limitGradient } from './limitGradient';
 
 /** Cells with less coverage lie far from Switzerland and get no relief. */
 export const MIN_COVERAGE = 0.01;
+/** The flat terrain outside the grid. Repeating the edge's cells would draw straight ridges. */
+const OUTER_ALTITUDE_M = 400;
 
 /** Synthetic relief between real valleys and ridges. On a slope it can be several hundred metres off. */
 export interface Terrain {
@@ -97,7 +100,7 @@ export function createTerrain(geography: Geography): Terrain {
       const altitudeM = altitudes.interpolateSpline(x, y);
       const roughness = calculateSmoothstep(0, 550, altitudeM - floor.interpolateBilinear(x, y));
       const detailM = 95 - 160 * Math.abs(calculateNoise(x, y, 12)) - 45 * Math.abs(calculateNoise(y, x, 4.7));
-      return altitudeM + roughness * detailM;
+      return interpolateLinear(OUTER_ALTITUDE_M, altitudeM + roughness * detailM, calculateEdgeFade(x, y));
     },
   };
 }

@@ -32,11 +32,18 @@ function findOutflowIndexes(altitudes: Grid, getRandom: () => number): Int32Arra
 function countUpstreamCells(outflowIndexes: Int32Array): Grid {
   const counts = new Grid(1);
   const pendingInflowCounts = new Int8Array(outflowIndexes.length);
-  for (const outflowIndex of outflowIndexes.filter((index) => index !== NO_OUTFLOW)) {
-    pendingInflowCounts[outflowIndex] = (pendingInflowCounts[outflowIndex] ?? 0) + 1;
-  }
+  outflowIndexes.forEach((outflowIndex) => {
+    if (outflowIndex !== NO_OUTFLOW) {
+      pendingInflowCounts[outflowIndex] = (pendingInflowCounts[outflowIndex] ?? 0) + 1;
+    }
+  });
 
-  const readyIndexes = [...pendingInflowCounts.keys()].filter((index) => pendingInflowCounts[index] === 0);
+  const readyIndexes: number[] = [];
+  pendingInflowCounts.forEach((inflowCount, index) => {
+    if (inflowCount === 0) {
+      readyIndexes.push(index);
+    }
+  });
   for (const index of readyIndexes) {
     const outflowIndex = outflowIndexes[index] ?? NO_OUTFLOW;
     if (outflowIndex === NO_OUTFLOW) {

@@ -1,8 +1,8 @@
 import {
   convertWindToVector,
+  getGridPosition,
   HOUR_MS,
   KMH_PER_METRE_PER_SECOND,
-  listGridPositions,
   type WindVector,
 } from '@favonio/domain';
 
@@ -10,41 +10,59 @@ import type { GridRun, GridValues, GridVariable } from '@functions/providers/Gri
 
 import type { SampleColumn, SampleWeather } from '../../sampleWeather/SampleWeather';
 
-type VariableEntry = [GridVariable, number[]];
+/** Returns the array of a variable, which the step then contains. */
+type AddVariable = (variable: GridVariable) => Float32Array;
+type CellWriter = (column: SampleColumn, cellIndex: number) => void;
 
-function listWindEntries(level: '10m' | `${number}hPa`, winds: WindVector[]): VariableEntry[] {
-  return [
-    [`wind_u_component_${level}`, winds.map((wind) => wind.eastwardKmh / KMH_PER_METRE_PER_SECOND)],
-    [`wind_v_component_${level}`, winds.map((wind) => wind.northwardKmh / KMH_PER_METRE_PER_SECOND)],
-  ];
+function createWindWriter(addVariable: AddVariable, level: '10m' | `${number}hPa`) {
+  const eastward = addVariable(`wind_u_component_${level}`);
+  const northward = addVariable(`wind_v_component_${level}`);
+  return (wind: WindVector, cellIndex: number): void => {
+    eastward[cellIndex] = wind.eastwardKmh / KMH_PER_METRE_PER_SECOND;
+    northward[cellIndex] = wind.northwardKmh / KMH_PER_METRE_PER_SECOND;
+  };
 }
 
-function listEuropeEntries(columns: SampleColumn[]): VariableEntry[] {
-  const airAt850Hpa = columns.map((column) => column.getAir(column.getGeopotentialHeightM(850)));
-  return [
-    ['cloud_cover', columns.map((column) => column.cloudCoverPct.total)],
-    ['pressure_msl', columns.map((column) => column.seaLevelPressureHpa)],
-    ['temperature_850hPa', airAt850Hpa.map((air) => air.temperatureC)],
-    ['relative_humidity_850hPa', airAt850Hpa.map((air) => air.relativeHumidityPct)],
-  ];
+function createEuropeWriter(addVariable: AddVariable): CellWriter {
+  const cloudCoversPct = addVariable('cloud_cover');
+  const pressuresHpa = addVariable('pressure_msl');
+  const temperaturesC = addVariable('temperature_850hPa');
+  const humiditiesPct = addVariable('relative_humidity_850hPa');
+  return (column, cellIndex) => {
+    const air = column.getAir(column.getGeopotentialHeightM(850));
+    cloudCoversPct[cellIndex] = column.cloudCoverPct.total;
+    pressuresHpa[cellIndex] = column.seaLevelPressureHpa;
+    temperaturesC[cellIndex] = air.temperatureC;
+    humiditiesPct[cellIndex] = air.relativeHumidityPct;
+  };
 }
 
-function listLevelEntries(columns: SampleColumn[], levelHpa: number): VariableEntry[] {
-  const heightsM = columns.map((column) => column.getGeopotentialHeightM(levelHpa));
-  const winds = columns.map((column, cellIndex) => column.getAir(heightsM[cellIndex] ?? NaN));
-  return [[`geopotential_height_${levelHpa}hPa`, heightsM], ...listWindEntries(`${levelHpa}hPa`, winds)];
+function createLevelWriter(addVariable: AddVariable, levelHpa: number): CellWriter {
+  const heightsM = addVariable(`geopotential_height_${levelHpa}hPa`);
+  const writeWind = createWindWriter(addVariable, `${levelHpa}hPa`);
+  return (column, cellIndex) => {
+    const heightM = column.getGeopotentialHeightM(levelHpa);
+    heightsM[cellIndex] = heightM;
+    writeWind(column.getAir(heightM), cellIndex);
+  };
 }
 
-function listAlpsEntries(columns: SampleColumn[], run: GridRun, terrainM: Float32Array): VariableEntry[] {
-  const surfaces = columns.map((column, cellIndex) => column.getSurface(terrainM[cellIndex] ?? NaN));
-  return [
-    ['cloud_cover_low', columns.map((column) => column.cloudCoverPct.low)],
-    ['cloud_cover_mid', columns.map((column) => column.cloudCoverPct.middle)],
-    ['cloud_cover_high', columns.map((column) => column.cloudCoverPct.high)],
-    ['wind_gusts_10m', surfaces.map((surface) => surface.gustKmh / KMH_PER_METRE_PER_SECOND)],
-    ...listWindEntries('10m', surfaces.map(convertWindToVector)),
-    ...run.pressureLevelsHpa.flatMap((levelHpa) => listLevelEntries(columns, levelHpa)),
-  ];
+function createAlpsWriter(addVariable: AddVariable, run: GridRun, terrainM: Float32Array): CellWriter {
+  const lowCloudsPct = addVariable('cloud_cover_low');
+  const middleCloudsPct = addVariable('cloud_cover_mid');
+  const highCloudsPct = addVariable('cloud_cover_high');
+  const gusts = addVariable('wind_gusts_10m');
+  const writeSurfaceWind = createWindWriter(addVariable, '10m');
+  const levelWriters = run.pressureLevelsHpa.map((levelHpa) => createLevelWriter(addVariable, levelHpa));
+  return (column, cellIndex) => {
+    const surface = column.getSurface(terrainM[cellIndex] ?? NaN);
+    lowCloudsPct[cellIndex] = column.cloudCoverPct.low;
+    middleCloudsPct[cellIndex] = column.cloudCoverPct.middle;
+    highCloudsPct[cellIndex] = column.cloudCoverPct.high;
+    gusts[cellIndex] = surface.gustKmh / KMH_PER_METRE_PER_SECOND;
+    writeSurfaceWind(convertWindToVector(surface), cellIndex);
+    levelWriters.forEach((writeLevel) => writeLevel(column, cellIndex));
+  };
 }
 
 /** One step of the sample weather in a model's variables. `terrainM` is null for Europe, which has no surface wind. */
@@ -54,11 +72,25 @@ export function calculateSampleVariables(
   time: number,
   terrainM: Float32Array | null,
 ): GridValues {
-  const columns = listGridPositions(run.grid).map((position) => weather.getColumn(position, time));
+  const { grid } = run;
+  const cellCount = grid.columnCount * grid.rowCount;
+  const gridValues: GridValues = new Map();
+
+  function addVariable(variable: GridVariable): Float32Array {
+    const values = new Float32Array(cellCount);
+    gridValues.set(variable, values);
+    return values;
+  }
+
   const stepHours = (time - (run.validTimes.findLast((validTime) => validTime < time) ?? time)) / HOUR_MS;
-  const entries: VariableEntry[] = [
-    ['precipitation', columns.map((column) => column.precipitationMmPerHour * stepHours)],
-    ...(terrainM ? listAlpsEntries(columns, run, terrainM) : listEuropeEntries(columns)),
-  ];
-  return new Map(entries.map(([variable, values]) => [variable, new Float32Array(values)]));
+  const precipitationSumsMm = addVariable('precipitation');
+  const writeCell = terrainM ? createAlpsWriter(addVariable, run, terrainM) : createEuropeWriter(addVariable);
+  // One column at a time, because retaining all of them doubles the run time through garbage collection.
+  for (let cellIndex = 0; cellIndex < cellCount; cellIndex += 1) {
+    const position = getGridPosition(grid, cellIndex % grid.columnCount, Math.floor(cellIndex / grid.columnCount));
+    const column = weather.getColumn(position, time);
+    precipitationSumsMm[cellIndex] = column.precipitationMmPerHour * stepHours;
+    writeCell(column, cellIndex);
+  }
+  return gridValues;
 }

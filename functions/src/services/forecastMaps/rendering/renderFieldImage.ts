@@ -14,6 +14,8 @@ const HATCH_PERIOD_PX = 10;
 const HATCH_STRIPE_WIDTH_PX = 3;
 const HATCH_OUTLINE_WIDTH_PX = 2;
 const HATCH_OPACITY = 0.85;
+/** Level 9 is much slower and saves about 2 %. */
+const PNG_COMPRESSION_LEVEL = 8;
 
 function packRgba(color: string, opacity: number): number {
   return parseInt(getTranslucentColor({ color, opacity }).slice(1), 16);
@@ -51,12 +53,13 @@ function convertToPixels(raster: ValueRaster, colorScale: ColorScale): Uint8Arra
   const { width, values } = raster;
   const getRgba = createColorLookup(colorScale);
   const pixels = new DataView(new ArrayBuffer(values.length * BYTES_PER_PIXEL));
-  values.forEach((value, pixelIndex) => {
+  for (let pixelIndex = 0; pixelIndex < values.length; pixelIndex += 1) {
+    const value = values[pixelIndex] ?? NaN;
     const rgba = Number.isNaN(value)
       ? getHatchRgba(raster, pixelIndex % width, Math.floor(pixelIndex / width))
       : getRgba(value);
     pixels.setUint32(pixelIndex * BYTES_PER_PIXEL, rgba);
-  });
+  }
   return new Uint8Array(pixels.buffer);
 }
 
@@ -66,6 +69,6 @@ export async function renderFieldImage(layer: ForecastImageLayer, field: Field):
   const raster = resampleToMercator(layer, field);
   const { width, height } = raster;
   return sharp(convertToPixels(raster, layer.colorScale), { raw: { width, height, channels: BYTES_PER_PIXEL } })
-    .png({ palette: true, dither: 0, effort: 1, compressionLevel: 9 })
+    .png({ palette: true, dither: 0, effort: 1, compressionLevel: PNG_COMPRESSION_LEVEL })
     .toBuffer();
 }

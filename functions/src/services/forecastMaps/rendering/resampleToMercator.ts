@@ -15,26 +15,50 @@ export interface ValueRaster {
   values: Float32Array;
 }
 
-function interpolateWindSpeed(field: Field, column: number, row: number): number {
-  return Math.sqrt(interpolateField(field, column, row, 0) ** 2 + interpolateField(field, column, row, 1) ** 2);
+/** Interpolates between the grid's rows once for each column, which is several times faster than for each pixel. */
+function resampleRow(field: Field, row: number, width: number, channelIndex = 0): Float32Array {
+  const { columnCount } = field.grid;
+  const columnValues = new Float32Array(columnCount).map((_, column) =>
+    interpolateField(field, column, row, channelIndex),
+  );
+  const values = new Float32Array(width);
+  for (let x = 0; x < width; x += 1) {
+    const column = ((x + 0.5) / width) * (columnCount - 1);
+    const westColumn = Math.floor(column);
+    const westValue = columnValues[westColumn] ?? NaN;
+    const eastValue = columnValues[westColumn + 1] ?? NaN;
+    const isDataEdge = Number.isNaN(westValue) !== Number.isNaN(eastValue);
+    values[x] = isDataEdge
+      ? interpolateField(field, column, row, channelIndex)
+      : interpolateLinear(westValue, eastValue, column - westColumn);
+  }
+  return values;
+}
+
+function resampleWindSpeedRow(field: Field, row: number, width: number): Float32Array {
+  const eastwardKmh = resampleRow(field, row, width, 0);
+  const northwardKmh = resampleRow(field, row, width, 1);
+  const speedsKmh = new Float32Array(width);
+  for (let x = 0; x < width; x += 1) {
+    speedsKmh[x] = Math.sqrt((eastwardKmh[x] ?? NaN) ** 2 + (northwardKmh[x] ?? NaN) ** 2);
+  }
+  return speedsKmh;
 }
 
 /** The grid's rows are evenly spaced in latitude, and the raster's rows in Web Mercator. */
 export function resampleToMercator(layer: ForecastImageLayer, field: Field): ValueRaster {
-  const { bounds, columnCount } = field.grid;
+  const { bounds } = field.grid;
   const northWest = projectToMercator({ lat: bounds.north, lon: bounds.west });
   const southEast = projectToMercator({ lat: bounds.south, lon: bounds.east });
   const width = layer.imageWidthPx;
   const height = Math.round((width * (southEast.y - northWest.y)) / (southEast.x - northWest.x));
-  const interpolateValue = layer.quantity === 'wind' ? interpolateWindSpeed : interpolateField;
+  const resampleValues = layer.quantity === 'wind' ? resampleWindSpeedRow : resampleRow;
 
   const values = new Float32Array(width * height);
   for (let y = 0; y < height; y += 1) {
     const mercatorY = interpolateLinear(northWest.y, southEast.y, (y + 0.5) / height);
     const row = getGridRow(field.grid, unprojectFromMercator({ x: northWest.x, y: mercatorY }).lat);
-    for (let x = 0; x < width; x += 1) {
-      values[y * width + x] = interpolateValue(field, ((x + 0.5) / width) * (columnCount - 1), row);
-    }
+    values.set(resampleValues(field, row, width), y * width);
   }
   return { width, height, values };
 }
