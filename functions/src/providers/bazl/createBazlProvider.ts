@@ -5,7 +5,7 @@ import { HTTP_NOT_MODIFIED } from '../createHttpClient';
 import type { ObstacleProvider } from '../ObstacleProvider';
 import type { ProviderContext } from '../ProviderContext';
 import { ProviderError } from '../ProviderError';
-import { parseBazlObstacle } from './parseBazlObstacle';
+import { parseBazlObstacles } from './parseBazlObstacles';
 import { readKmlPlacemarks } from './readKmlPlacemarks';
 import { readKmzDocument } from './readKmzDocument';
 
@@ -17,12 +17,11 @@ async function* readObstacles(archive: Buffer, logger: Logger): AsyncGenerator<O
   let skippedCount = 0;
   try {
     for await (const placemark of readKmlPlacemarks(readKmzDocument(archive))) {
-      const obstacle = parseBazlObstacle(placemark);
-      if (obstacle) {
-        yield obstacle;
-      } else {
+      const obstacles = parseBazlObstacles(placemark);
+      if (obstacles.length === 0) {
         skippedCount += 1;
       }
+      yield* obstacles;
     }
   } catch (cause) {
     throw new ProviderError('The BAZL archive is damaged', { cause });

@@ -6,7 +6,7 @@ import { createKmzArchive, createPlacemarkXml } from '@tests/support/fixtures/cr
 
 import { describeError } from '../../../describeError';
 import { createBazlProvider } from '../createBazlProvider';
-import { parseBazlObstacle } from '../parseBazlObstacle';
+import { parseBazlObstacles } from '../parseBazlObstacles';
 
 async function readArchive(archive: Buffer) {
   const context = createTestProviderContext(async () => new Response(new Uint8Array(archive)));
@@ -46,6 +46,15 @@ describe('createBazlProvider', () => {
     ]);
   });
 
+  it('keeps every line of a placemark that has several', async () => {
+    const secondLine = '<kml:LineString><kml:coordinates>8,47 8.1,47</kml:coordinates></kml:LineString>';
+    const placemark = createPlacemarkXml().replace('</kml:MultiGeometry>', `${secondLine}</kml:MultiGeometry>`);
+
+    const { obstacles } = await readPlacemarks(placemark);
+
+    expect(obstacles.map(({ path }) => path.join(' '))).toEqual(['7.77,46.713 7.79,46.713', '8,47 8.1,47']);
+  });
+
   it('keeps a point with an unknown type and no heights', async () => {
     const placemark = createPlacemarkXml({ fields: { obstacleType: 'TREE' }, coordinates: ['8,47'] });
 
@@ -74,15 +83,15 @@ describe('createBazlProvider', () => {
   });
 });
 
-describe('parseBazlObstacle', () => {
-  it('returns null or a valid obstacle for any text', () => {
+describe('parseBazlObstacles', () => {
+  it('returns only valid obstacles for any text', () => {
     const coordinateText = fc.oneof(fc.string(), fc.constant('7.77,46.713 7.79,46.713'));
     fc.assert(
       fc.property(fc.string(), fc.string(), fc.array(coordinateText), (name, fieldText, coordinateTexts) => {
         const fields = new Map(Object.entries({ obstacleType: fieldText, maxHeightAGL: fieldText }));
-        const obstacle = parseBazlObstacle({ name, fields, coordinateTexts });
+        const obstacles = parseBazlObstacles({ name, fields, coordinateTexts });
 
-        expect(obstacleSchema.nullable().safeParse(obstacle).error).toBeUndefined();
+        expect(obstacleSchema.array().safeParse(obstacles).error).toBeUndefined();
       }),
     );
   });

@@ -37,19 +37,20 @@ function parseHeightM(text = ''): number | null {
   return Number.isFinite(heightM) && heightM > 0 ? Math.ceil(heightM) : null;
 }
 
-/** Returns null for a placemark without valid coordinates in COUNTRY_BOUNDS. */
-export function parseBazlObstacle({ name, fields, coordinateTexts }: Placemark): Obstacle | null {
+function isValidPath(path: Coordinate[]): boolean {
+  return path.every(([lon, lat]) => isInsideBounds({ lat, lon }, COUNTRY_BOUNDS));
+}
+
+/** One obstacle for each line of the placemark, or else for each point. Geometries outside COUNTRY_BOUNDS are omitted. */
+export function parseBazlObstacles({ name, fields, coordinateTexts }: Placemark): Obstacle[] {
   const paths = coordinateTexts.map(parsePath);
   // A cable has both a LineString and a Point.
-  const path = paths.find((coordinates) => coordinates.length > 1) ?? paths[0];
-  if (!path?.every(([lon, lat]) => isInsideBounds({ lat, lon }, COUNTRY_BOUNDS))) {
-    return null;
-  }
-  return {
+  const lines = paths.filter((path) => path.length > 1);
+  return (lines.length > 0 ? lines : paths).filter(isValidPath).map((path) => ({
     structureId: name.replace(SPAN_SUFFIX_PATTERN, '') || String(path[0]),
     type: TYPE_BY_CODE.get(fields.get('obstacleType')) ?? 'other',
     path,
     heightAboveGroundM: parseHeightM(fields.get('maxHeightAGL')),
     topAltitudeM: parseHeightM(fields.get('topElevationAMSL')),
-  };
+  }));
 }
