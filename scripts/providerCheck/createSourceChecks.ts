@@ -15,6 +15,7 @@ import { max } from 'd3-array';
 
 import type { Providers } from '@functions/providers/createProviders';
 import type { StationProvider } from '@functions/providers/StationProvider';
+import { calculateStepFields } from '@functions/services/forecastMaps/fields/calculateStepFields';
 import { listRunVariables } from '@functions/services/forecastMaps/fields/listRunVariables';
 
 /** The Augstmatthorn lies in a hunting-ban area with rest zones nearby, so every map layer has content here. */
@@ -37,7 +38,11 @@ async function checkStations(provider: StationProvider): Promise<SourceSummary> 
 }
 
 async function checkZones({ airspace }: Providers, datasetId: ZoneDatasetId): Promise<SourceSummary> {
-  return { recordCount: (await airspace.fetchZones(datasetId)).zones.length };
+  const { zones, skippedCount } = await airspace.fetchZones(datasetId);
+  if (skippedCount > 0) {
+    throw new Error(`${skippedCount} of ${zones.length + skippedCount} features could not be parsed`);
+  }
+  return { recordCount: zones.length };
 }
 
 async function checkObstacles({ obstacles }: Providers): Promise<SourceSummary> {
@@ -85,8 +90,13 @@ async function checkGrids({ grids }: Providers, productId: ModelProductId): Prom
   if (missingVariables.length > 0) {
     throw new Error(`The run lacks the variables ${missingVariables.join(', ')}`);
   }
-  if (productId === 'alps' && (await grids.fetchTerrain(run)) === null) {
+  const terrainM = productId === 'alps' ? await grids.fetchTerrain(run) : null;
+  if (productId === 'alps' && terrainM === null) {
     throw new Error('The model has no terrain with which to mask the wind layers');
+  }
+  const { missingFieldIds } = calculateStepFields({ run, time: secondStepTime, values, terrainM });
+  if (missingFieldIds.length > 0) {
+    throw new Error(`The fields ${missingFieldIds.join(', ')} have no plausible value`);
   }
   return { recordCount: run.validTimes.length, newestTimeMs: run.runTime };
 }

@@ -1,6 +1,7 @@
 import { FakeClock } from '@dev/fakes/FakeClock';
 import { FakeLogger } from '@dev/fakes/FakeLogger';
 import type { FetchFunction } from '@functions/providers/createHttpClient';
+import { createSquareRings, TEST_POSITION } from '@tests/support/fixtures/createTestAirspace';
 
 import { checkProviders, type SourceResult } from '../checkProviders';
 import { formatSourceResult } from '../formatSourceResult';
@@ -31,6 +32,25 @@ describe('checkProviders', () => {
     const results = await runChecks(createMetarFetch('2027-04-15T07:20:00Z'), ['stations/metar']);
 
     expect(results).toMatchObject([{ status: 'stale' }]);
+  });
+
+  it('counts the protected areas at the probe position', async () => {
+    const huntingBan = {
+      layerBodId: 'ch.bafu.bundesinventare-jagdbanngebiete',
+      featureId: 2,
+      geometry: { type: 'Polygon', coordinates: createSquareRings(TEST_POSITION, 500) },
+      properties: {},
+    };
+
+    const results = await runChecks(async () => Response.json({ results: [huntingBan] }), ['geodata/protectedAreas']);
+
+    expect(results).toMatchObject([{ status: 'ok', recordCount: 1 }]);
+  });
+
+  it('fails an airspace feed with a feature that cannot be parsed', async () => {
+    const results = await runChecks(async () => Response.json({ features: [{}] }), ['geodata/airspaces']);
+
+    expect(results).toMatchObject([{ status: 'failed', cause: '1 of 1 features could not be parsed' }]);
   });
 
   it('names the cause of a failure and continues with the next source', async () => {
