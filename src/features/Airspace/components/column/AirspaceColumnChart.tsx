@@ -45,6 +45,9 @@ export function AirspaceColumnChart({ column, terrainHeightM, numberedVolumes }:
     return blocks.every((block) => bandIndex < block.firstBandIndex || bandIndex >= block.endBandIndex);
   }
 
+  // Without the terrain height, a band that looks empty can lie underground or inside a zone measured from the ground.
+  const emptyBandIndexes = terrainHeightM === null ? [] : [...bandTops.keys()].filter(isBandEmpty);
+
   return (
     <View style={[styles.chart, { paddingLeft: axisWidth }]}>
       <View style={{ height: sum(bandHeights) }}>
@@ -58,7 +61,7 @@ export function AirspaceColumnChart({ column, terrainHeightM, numberedVolumes }:
             isEmphasised={altitudeM === lowest?.floor.altitudeM}
           />
         ))}
-        {[...bandTops.keys()].filter(isBandEmpty).map((bandIndex) => (
+        {emptyBandIndexes.map((bandIndex) => (
           <EmptyBand key={bandIndex} {...getBandFrame(bandIndex, bandIndex + 1)} />
         ))}
         {blocks.map((block) => (
