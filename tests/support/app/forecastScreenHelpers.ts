@@ -3,7 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ForecastsScreen } from '@/features/Forecasts/screens/ForecastsScreen';
 
 import { setForecastMaps } from '../fixtures/setForecastMaps';
-import { advanceTime, flushUpdates } from './advanceTime';
+import { advanceTime } from './advanceTime';
+import { pressControl } from './controlActions';
 import { createTestServices, type TestServices } from './createTestServices';
 import { layOutMap } from './mapHelpers';
 import { renderScreen } from './renderWithServices';
@@ -21,11 +22,6 @@ export async function renderForecastsScreen(services = createForecastServices())
   await renderScreen(ForecastsScreen, services);
   await layOutMap();
   return services;
-}
-
-export async function pressControl(role: 'tab' | 'checkbox' | 'radio' | 'button', name: string): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
 }
 
 export async function selectRegionalLayer(name: string): Promise<void> {

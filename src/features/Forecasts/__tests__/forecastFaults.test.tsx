@@ -3,11 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '@tests/support/app/advanceTime';
 import { restartTestServices, type TestServices } from '@tests/support/app/createTestServices';
+import { pressControl } from '@tests/support/app/controlActions';
 import {
   createForecastServices,
   listNativeImageFrames,
   moveTimeSlider,
-  pressControl,
   renderForecastsScreen,
   selectRegionalLayer,
 } from '@tests/support/app/forecastScreenHelpers';

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import { pressControl } from '@tests/support/app/controlActions';
 import {
   listNativeImageFrames,
-  pressControl,
   renderForecastsScreen,
   selectRegionalLayer,
 } from '@tests/support/app/forecastScreenHelpers';

@@ -3,12 +3,12 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { advanceTime } from '@tests/support/app/advanceTime';
+import { pressControl } from '@tests/support/app/controlActions';
 import {
   createForecastServices,
   getNativeImageSources,
   listNativeImageFrames,
   moveTimeSlider,
-  pressControl,
   renderForecastsScreen,
   selectRegionalLayer,
 } from '@tests/support/app/forecastScreenHelpers';
@@ -129,6 +129,18 @@ describe('age of the data', () => {
     await advanceTime(services, MINUTE_MS);
 
     expect(listNativeImageFrames()).toEqual(['radar/04-16T07:45/04-16T07:45']);
+  });
+
+  it('returns from a chosen scan to the latest one after the screen was hidden', async () => {
+    const services = await renderForecastsScreen();
+    await selectRegionalLayer('Radar');
+    await moveTimeSlider(services, 3);
+
+    setAppState('background');
+    setAppState('active');
+    await advanceTime(services, 100);
+
+    expect(listNativeImageFrames()).toEqual(['radar/04-16T07:40/04-16T07:40']);
   });
 
   it('marks the radar as overdue after 20 minutes without a scan', async () => {

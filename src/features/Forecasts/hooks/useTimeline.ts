@@ -1,6 +1,7 @@
 import { findNearestFrameIndex, listFrameTimes, type ForecastManifest, type ForecastProductId } from '@favonio/domain';
 import { useState } from 'react';
 
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useNowMs } from '@/hooks/useNowMs';
 
 import { useThrottledValue } from './useThrottledValue';
@@ -21,6 +22,12 @@ export function useTimeline(productId: ForecastProductId, manifest: ForecastMani
     forecast: null,
     radar: null,
   });
+  const isVisible = useIsScreenVisible();
+  // A pilot who returns to the radar would take an earlier scan for the current one.
+  if (!isVisible && chosenTimes.radar !== null) {
+    setChosenTimes({ ...chosenTimes, radar: null });
+  }
+
   const requestedTimes = useThrottledValue(chosenTimes, REQUEST_INTERVAL_MS);
   const timeKind = productId === 'radar' ? 'radar' : 'forecast';
   const times = manifest ? listFrameTimes(productId, manifest, nowMs) : [];
