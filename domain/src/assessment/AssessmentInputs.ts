@@ -22,6 +22,8 @@ export interface AssessmentInputs {
   /** The sites that are not retired, for looking up linked landings. */
   sitesById: ReadonlyMap<string, Site>;
   forecasts: SiteForecasts | null;
+  /** The times of `forecasts`, or none if its run is too old. */
+  forecastTimes: number[];
   /** The main pair's forecast, south minus north, by the start of the hour. */
   foehnHpaByTime: ReadonlyMap<number, number>;
   limits: WindLimits;
@@ -35,6 +37,10 @@ export interface ForecastStep {
   southMinusNorthHpa: number | null;
 }
 
+export function getUsableForecastTimes(forecasts: SiteForecasts | null, nowMs: number): number[] {
+  return forecasts && !isRunOverdue(forecasts, nowMs, MAX_ASSESSED_RUN_AGE_MS) ? forecasts.times : [];
+}
+
 export function createAssessmentInputs(
   { sites, forecasts, foehn }: AssessmentSources,
   limits: WindLimits,
@@ -44,22 +50,16 @@ export function createAssessmentInputs(
   return {
     sitesById: new Map(sites.filter((site) => site.status !== 'retired').map((site) => [site.id, site])),
     forecasts,
+    forecastTimes: getUsableForecastTimes(forecasts, currentHourMs),
     foehnHpaByTime: isFoehnUsable ? getMainPairSurfaceDifferences(foehn) : new Map(),
     limits,
     currentHourMs,
   };
 }
 
-export function findForecastHourIndex(forecasts: SiteForecasts | null, timeMs: number, nowMs: number): number {
-  return forecasts && !isRunOverdue(forecasts, nowMs, MAX_ASSESSED_RUN_AGE_MS) ? forecasts.times.indexOf(timeMs) : -1;
-}
-
-export function findForecastStep(
-  { forecasts, foehnHpaByTime, currentHourMs }: AssessmentInputs,
-  timeMs: number,
-): ForecastStep {
+export function findForecastStep({ forecastTimes, foehnHpaByTime }: AssessmentInputs, timeMs: number): ForecastStep {
   return {
-    hourIndex: findForecastHourIndex(forecasts, timeMs, currentHourMs),
+    hourIndex: forecastTimes.indexOf(timeMs),
     southMinusNorthHpa: foehnHpaByTime.get(timeMs) ?? null,
   };
 }

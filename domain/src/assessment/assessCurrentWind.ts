@@ -4,8 +4,8 @@ import { getZurichDate, getZurichTimeMs, HOUR_MS } from '../time';
 import type { Assessment } from './Assessment';
 import {
   createConditionsReader,
-  findForecastHourIndex,
   findForecastStep,
+  getUsableForecastTimes,
   type AssessmentInputs,
 } from './AssessmentInputs';
 import { assessTakeoff } from './assessTakeoff';
@@ -44,7 +44,8 @@ export function assessCurrentWind(site: Site, inputs: AssessmentInputs, measurem
 
 /** Measured minus forecast mean wind at a station, or null unless they differ clearly. */
 export function findForecastDeviationKmh(reading: Reading, stationForecasts: SiteForecasts): number | null {
-  const hourIndex = findForecastHourIndex(stationForecasts, Math.round(reading.time / HOUR_MS) * HOUR_MS, reading.time);
+  const nearestHourMs = Math.round(reading.time / HOUR_MS) * HOUR_MS;
+  const hourIndex = getUsableForecastTimes(stationForecasts, reading.time).indexOf(nearestHourMs);
   const forecastKmh = decodeForecastSpeeds(stationForecasts.seriesById[reading.stationId] ?? '', hourIndex).windKmh;
   if (forecastKmh === null || reading.windKmh === null) {
     return null;

@@ -57,10 +57,14 @@ export function createDayAssessor(
   };
 }
 
-/** Today, unless its flying hours have ended, and the two days after it. */
+/** Today and the two days after it, which is as far as the site forecasts reach. */
+export function listAssessedDates(today: IsoDate): IsoDate[] {
+  return [0, 1, 2].map((dayOffset) => addDays(today, dayOffset));
+}
+
+/** Leaves out today once its flying hours have ended. */
 export function assessComingDays(site: Site, inputs: AssessmentInputs): DayAssessment[] {
-  const today = getZurichDate(inputs.currentHourMs);
-  return [0, 1, 2]
-    .map((dayOffset) => createDayAssessor(inputs, addDays(today, dayOffset))(site))
+  return listAssessedDates(getZurichDate(inputs.currentHourMs))
+    .map((date) => createDayAssessor(inputs, date)(site))
     .filter(({ hours }) => hours.length > 0);
 }

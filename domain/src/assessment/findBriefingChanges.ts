@@ -71,10 +71,10 @@ function describeWindow(summary: DaySummary): string {
     : summary.suitability;
 }
 
-/** Both sides use the current hour and limits, so only new data makes a difference. */
+/** Both sides use the current hour and limits. The saved runs keep the age that they had at `savedAtMs`. */
 function findWindowChanges(savedSite: Site, site: Site, comparison: Comparison): BriefingChange[] {
-  const { saved, current, limits, currentHourMs } = comparison;
-  const savedDays = assessComingDays(savedSite, createAssessmentInputs(saved, limits, currentHourMs));
+  const { saved, savedAtMs, current, limits, currentHourMs } = comparison;
+  const savedDays = assessComingDays(savedSite, { ...createAssessmentInputs(saved, limits, savedAtMs), currentHourMs });
   const currentDays = assessComingDays(site, createAssessmentInputs(current, limits, currentHourMs));
 
   return currentDays.flatMap(({ date, hours }, dayIndex): BriefingChange[] => {

@@ -49,7 +49,8 @@ export function rankTakeoffs(
     .sort(compareTakeoffs);
 }
 
-/** The factor that decides most hours of a ranking. It explains why nothing suits. */
+/** The factor that decides most hours of the take-offs that are not closed. It explains why nothing suits. */
 export function findRankingMainFactor(ranking: RankedTakeoff[]): AssessmentFactor {
-  return findMainFactor(ranking.flatMap(({ hours }) => hours));
+  const usableTakeoffs = ranking.filter(({ site }) => site.status !== 'closed');
+  return usableTakeoffs.length === 0 ? 'closed' : findMainFactor(usableTakeoffs.flatMap(({ hours }) => hours));
 }

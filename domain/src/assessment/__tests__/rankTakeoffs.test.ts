@@ -1,10 +1,16 @@
+import { createTestFoehnForecast } from '@tests/support/fixtures/createTestFoehnForecast';
 import { createTestSite } from '@tests/support/fixtures/createTestSite';
-import { createTestAssessmentInputs, getTestHourMs } from '@tests/support/fixtures/createTestSiteForecasts';
+import {
+  createTestAssessmentInputs,
+  createTestSiteForecasts,
+  getTestHourMs,
+} from '@tests/support/fixtures/createTestSiteForecasts';
 
-import type { AssessmentInputs } from '../AssessmentInputs';
+import { createAssessmentInputs, type AssessmentInputs } from '../AssessmentInputs';
 import { createDayAssessor } from '../createDayAssessor';
 import { findRankingMainFactor, rankTakeoffs } from '../rankTakeoffs';
 import { summariseDay } from '../summariseDay';
+import { LIMIT_PRESETS } from '../windLimits';
 
 const nearSite = createTestSite({ id: 'near' });
 const farSite = createTestSite({ id: 'far', lon: 8.1 });
@@ -46,10 +52,20 @@ describe('the summary of a day', () => {
     expect(summariseNearSite(createTestAssessmentInputs([nearSite]), '2027-04-18')).toEqual({ suitability: 'unknown' });
   });
 
-  it('is unknown when the run is 33 hours old', () => {
-    const inputs = { ...createTestAssessmentInputs([nearSite]), currentHourMs: getTestHourMs(38) };
+  it.each([
+    [31, 31, 'suitable'],
+    [32, 0, 'unknown'],
+    [0, 32, 'unknown'],
+  ])('with a wind run of %d hours and a Föhn run of %d hours is %s', (windAgeHours, foehnAgeHours, expected) => {
+    const sources = {
+      sites: [nearSite],
+      forecasts: { ...createTestSiteForecasts([nearSite.id]), runTime: getTestHourMs(9 - windAgeHours) },
+      foehn: { ...createTestFoehnForecast(), runTime: getTestHourMs(9 - foehnAgeHours) },
+    };
 
-    expect(summariseNearSite(inputs, '2027-04-17')).toEqual({ suitability: 'unknown' });
+    const inputs = createAssessmentInputs(sources, LIMIT_PRESETS.paraglider, getTestHourMs(9));
+
+    expect(summariseNearSite(inputs).suitability).toBe(expected);
   });
 
   it('is unknown for a site that the forecast lacks', () => {
@@ -97,5 +113,14 @@ describe('rankTakeoffs', () => {
     const inputs = createTestAssessmentInputs([farSite, nearSite], () => ({ upperWindKmh: 50 }));
 
     expect(findRankingMainFactor(rankTakeoffs(inputs, options))).toBe('upperWind');
+  });
+
+  it('names darkness on a December evening, although one take-off is closed', () => {
+    const inputs = createTestAssessmentInputs([nearSite, { ...farSite, status: 'closed' }]);
+    const currentHourMs = Date.parse('2027-12-21T17:00:00+01:00');
+
+    const ranking = rankTakeoffs({ ...inputs, currentHourMs }, { ...options, date: '2027-12-21' });
+
+    expect(findRankingMainFactor(ranking)).toBe('dark');
   });
 });
