@@ -1,4 +1,5 @@
-import { createAssessmentInputs, type AssessmentInputs } from '@favonio/domain';
+import { createAssessmentInputs, type AssessmentInputs, type ForecastRun } from '@favonio/domain';
+import { least } from 'd3-array';
 import { useMemo } from 'react';
 
 import { mergeResourceStates, type Resource } from '@/core/cache/Resource';
@@ -13,6 +14,8 @@ import { siteForecastsQuery } from './siteForecastQueries';
 interface AssessmentInputsResource extends Resource<AssessmentInputs> {
   /** Unlike `data`, also defined without a forecast: a measurement alone can already say no. */
   availableInputs: AssessmentInputs;
+  /** Of the wind and the Föhn forecast. A result is as old as its oldest input. */
+  oldestRun: ForecastRun | undefined;
 }
 
 export function useAssessmentInputs(): AssessmentInputsResource {
@@ -31,6 +34,7 @@ export function useAssessmentInputs(): AssessmentInputsResource {
       ),
     [sites.data, forecasts.data, foehn.data, limits, currentHourMs],
   );
+  const runs = [forecasts.data, foehn.data].filter((run) => run !== undefined);
   const isComplete = sites.data !== undefined && forecasts.data !== undefined && foehn.status !== 'loading';
 
   return {
@@ -38,5 +42,6 @@ export function useAssessmentInputs(): AssessmentInputsResource {
     ...mergeResourceStates(sites.data ? [forecasts, foehn] : [sites]),
     data: isComplete ? availableInputs : undefined,
     availableInputs,
+    oldestRun: least(runs, (run) => run.runTime),
   };
 }

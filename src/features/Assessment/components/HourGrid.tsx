@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Callout } from '@/components/Callout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 
-import { formatHour, useAssessmentTexts } from '../hooks/useAssessmentTexts';
-import { suitabilityStyles } from '../suitabilityStyles';
+import { formatHour } from '../hooks/useAssessmentTexts';
+import { SelectedHour } from './SelectedHour';
 import { HourLabels } from './strip/HourStrip';
 import { SelectableHourStrip } from './strip/SelectableHourStrip';
 
@@ -19,14 +18,14 @@ const DAY_LABEL_WIDTH = 38;
 export function HourGrid({ site, inputs }: { site: Site; inputs: AssessmentInputs }) {
   const { t } = useTranslation('assessment');
   const { formatDate, formatDayName } = useFormatters();
-  const { formatReasons } = useAssessmentTexts();
   const today = useToday();
   const [selection, setSelection] = useState<{ date: IsoDate; hour: number } | null>(null);
 
   const days = useMemo(() => assessComingDays(site, inputs), [site, inputs]);
   const allHours = days.flatMap(({ date, hours }) => hours.map((assessment) => ({ date, ...assessment })));
-  const selected =
-    allHours.find(({ date, hour }) => date === selection?.date && hour === selection.hour) ?? allHours[0];
+  const requestedIndex = allHours.findIndex(({ date, hour }) => date === selection?.date && hour === selection.hour);
+  const selectedIndex = Math.max(requestedIndex, 0);
+  const selected = allHours[selectedIndex];
 
   function formatTitle(date: IsoDate, { hour, suitability }: HourAssessment): string {
     return t(`hourTitle.${suitability}`, { time: `${formatDayName(date, today)} ${formatHour(hour)}:00` });
@@ -62,13 +61,13 @@ export function HourGrid({ site, inputs }: { site: Site; inputs: AssessmentInput
         })}
       </View>
       {selected && (
-        <View aria-live="polite">
-          <Callout
-            tone={suitabilityStyles[selected.suitability].tone}
-            title={formatTitle(selected.date, selected)}
-            message={formatReasons(selected.reasons)}
-          />
-        </View>
+        <SelectedHour
+          title={formatTitle(selected.date, selected)}
+          assessment={selected}
+          isFirst={selectedIndex === 0}
+          isLast={selectedIndex === allHours.length - 1}
+          onStep={(hourCount) => setSelection(allHours[selectedIndex + hourCount] ?? null)}
+        />
       )}
     </>
   );

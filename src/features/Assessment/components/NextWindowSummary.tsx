@@ -1,9 +1,11 @@
-import { assessComingDays, summariseDay, type AssessmentInputs, type Site } from '@favonio/domain';
+import { assessComingDays, summariseDay, type AssessmentInputs, type ForecastRun, type Site } from '@favonio/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { useOverdueLabel } from '@/components/forecast/runLabels';
 import { Row } from '@/components/Row';
 import { Skeleton } from '@/components/states/Skeleton';
 import { spacing } from '@/constants/layout';
@@ -14,11 +16,18 @@ import { useToday } from '@/hooks/useToday';
 import { useAssessmentTexts } from '../hooks/useAssessmentTexts';
 import { SuitabilityCell } from './strip/SuitabilityCell';
 
-/** The first day, followed by the next day that suits if the first does not. */
+/** The first day, and the first day that suits or, failing that, the first with a marginal window. */
 function selectDays(site: Site, inputs: AssessmentInputs) {
   const days = assessComingDays(site, inputs).map(({ date, hours }) => ({ date, summary: summariseDay(hours) }));
-  const suitableDay = days.find(({ summary }) => summary.suitability === 'suitable');
-  return days.filter((day, dayIndex) => dayIndex === 0 || day === suitableDay);
+  const bestDay =
+    days.find(({ summary }) => summary.suitability === 'suitable') ??
+    days.find(({ summary }) => summary.suitability === 'marginal');
+  return days.filter((day, dayIndex) => dayIndex === 0 || day === bestDay);
+}
+
+function OverdueBadge({ run }: { run: ForecastRun }) {
+  const label = useOverdueLabel(run);
+  return label !== null && <Badge tone="warning" icon="clock" label={label} />;
 }
 
 export function NextWindowSummary({ site }: { site: Site }) {
@@ -26,7 +35,7 @@ export function NextWindowSummary({ site }: { site: Site }) {
   const { formatDayName } = useFormatters();
   const { formatSummary } = useAssessmentTexts();
   const today = useToday();
-  const { status, availableInputs } = useAssessmentInputs();
+  const { status, availableInputs, oldestRun } = useAssessmentInputs();
   const days = useMemo(() => selectDays(site, availableInputs), [site, availableInputs]);
 
   if (site.type !== 'takeoff') {
@@ -45,6 +54,7 @@ export function NextWindowSummary({ site }: { site: Site }) {
           </AppText>
         </Row>
       ))}
+      {oldestRun && <OverdueBadge run={oldestRun} />}
     </Row>
   );
 }

@@ -61,7 +61,7 @@ export function WhereToFly({ origin, date }: { origin: Position; date: IsoDate }
         </AppText>
       </Row>
       <Card>
-        {forecasts && <OverdueRunNotice run={forecasts} />}
+        {resource.oldestRun && <OverdueRunNotice run={resource.oldestRun} />}
         <AsyncPanel resource={resource} errorTitle={t('forecastError')} skeleton={<SkeletonRows rowCount={4} />}>
           {renderRanking}
         </AsyncPanel>

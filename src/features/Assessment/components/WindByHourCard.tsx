@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { ForecastSource } from '@/components/forecast/ForecastSource';
+import { OverdueRunNotice } from '@/components/forecast/OverdueRunNotice';
 import { SectionHeader } from '@/components/SectionHeader';
 import { AsyncPanel } from '@/components/states/AsyncPanel';
 import { Skeleton } from '@/components/states/Skeleton';
@@ -34,6 +35,7 @@ export function WindByHourCard({ site }: { site: Site }) {
       <AsyncPanel resource={resource} errorTitle={t('forecastError')} skeleton={<HourGridSkeleton />}>
         {(inputs) => (
           <>
+            {resource.oldestRun && <OverdueRunNotice run={resource.oldestRun} />}
             <HourGrid site={site} inputs={inputs} />
             <SuitabilityLegend />
             {inputs.forecasts && <ForecastSource run={inputs.forecasts} justify="space-between" />}
