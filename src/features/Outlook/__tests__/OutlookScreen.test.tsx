@@ -1,7 +1,8 @@
-import { DAY_MS } from '@favonio/domain';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@favonio/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates } from '@tests/support/app/advanceTime';
+import { advanceTime, flushUpdates } from '@tests/support/app/advanceTime';
+import { pressButton, pressControl } from '@tests/support/app/controlActions';
 import { createTestServices, restartTestServices } from '@tests/support/app/createTestServices';
 import { layOutMap } from '@tests/support/app/mapHelpers';
 import { renderScreen, renderWithServices } from '@tests/support/app/renderWithServices';
@@ -21,11 +22,6 @@ function createServices(forecast = createTestOutlookForecast()) {
   );
   services.backend.setJson(OUTLOOK_PATH, forecast);
   return services;
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
 }
 
 async function searchSites(query: string): Promise<void> {
@@ -85,6 +81,21 @@ describe('OutlookScreen location', () => {
     expect(screen.getByRole('searchbox')).toHaveDisplayValue('Near Niesen');
   });
 
+  it('keeps a site that was chosen while the position was pending', async () => {
+    const services = createServices();
+    const position = { lat: 47.2, lon: 9.1 };
+    services.location.requestPosition = () =>
+      new Promise((resolve) => setTimeout(() => resolve({ status: 'found', position }), 10 * SECOND_MS));
+    await renderScreen(OutlookScreen, services, SITE_PARAMS);
+    await pressButton('Use my position');
+    await searchSites('niesen');
+    await pressButton('Niesen');
+
+    await advanceTime(services, 10 * SECOND_MS);
+
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('Niesen');
+  });
+
   it.each([
     ['denied', 'Location access is off'],
     ['unavailable', 'Your position was not found'],
@@ -126,6 +137,25 @@ describe('OutlookScreen days', () => {
     await renderScreen(OutlookScreen, createServices(), SITE_PARAMS);
 
     fireEvent.press(screen.getByRole('tab', { name: /Saturday 17 April/ }));
+
+    expect(screen.getByText('Saturday 17 April')).toBeOnTheScreen();
+  });
+
+  it('offers the days for Where to fly when the outlook is down', async () => {
+    const services = createServices();
+    services.backend.setStatus(OUTLOOK_PATH, 503);
+    await renderScreen(OutlookScreen, services, SITE_PARAMS);
+
+    await pressControl('tab', 'Saturday');
+
+    expect(screen.getByText('Saturday 17 April')).toBeOnTheScreen();
+  });
+
+  it('selects tomorrow once the flying hours have ended', async () => {
+    const services = createServices();
+    services.serverClock.advanceTime(11 * HOUR_MS);
+
+    await renderScreen(OutlookScreen, services, SITE_PARAMS);
 
     expect(screen.getByText('Saturday 17 April')).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
 import {
+  listAssessedDates,
   OUTLOOK_DAY_COUNT,
   OUTLOOK_MAX_RUN_AGE_MS,
   selectOutlookDays,
@@ -17,6 +18,7 @@ import { AsyncPanel } from '@/components/states/AsyncPanel';
 import { Skeleton } from '@/components/states/Skeleton';
 import { spacing } from '@/constants/layout';
 import { useOutlookForecast } from '@/core/models/PointForecast/PointForecast';
+import { DaySelector } from '@/features/Emagram/components/DaySelector';
 import { useToday } from '@/hooks/useToday';
 
 import { OutlookDayColumn } from './OutlookDayColumn';
@@ -42,6 +44,7 @@ function OutlookSkeleton() {
   );
 }
 
+/** The days also select the date of Where to fly, so they stay selectable when the outlook is missing. */
 export function OutlookCard({ position, selectedDate, onSelectDate }: OutlookCardProps) {
   const { t } = useTranslation('outlook');
   const outlook = useOutlookForecast(position);
@@ -67,6 +70,9 @@ export function OutlookCard({ position, selectedDate, onSelectDate }: OutlookCar
           </>
         )}
       </AsyncPanel>
+      {!outlook.data && outlook.status !== 'loading' && (
+        <DaySelector dates={listAssessedDates(today)} selectedDate={selectedDate} onSelect={onSelectDate} />
+      )}
     </Card>
   );
 }

@@ -1,7 +1,8 @@
 import type { Position, Site } from '@favonio/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import type { LocationResult } from '@/core/services/LocationService';
 import { useServices } from '@/core/services/ServicesContext';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
@@ -19,8 +20,12 @@ export function useLocationChooser() {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isLocating, setIsLocating] = useState(false);
   const [positionFailure, setPositionFailure] = useState<PositionFailure | null>(null);
+  const pendingRequestRef = useRef<Promise<LocationResult>>(null);
 
+  /** Also discards a pending position, which would otherwise replace a later choice. */
   function closeChooser() {
+    pendingRequestRef.current = null;
+    setIsLocating(false);
     Keyboard.dismiss();
     setQuery(null);
     setIsPickerOpen(false);
@@ -45,7 +50,12 @@ export function useLocationChooser() {
   async function chooseCurrentPosition() {
     closeChooser();
     setIsLocating(true);
-    const result = await location.requestPosition();
+    const request = location.requestPosition();
+    pendingRequestRef.current = request;
+    const result = await request;
+    if (pendingRequestRef.current !== request) {
+      return;
+    }
     setIsLocating(false);
     if (result.status === 'found') {
       selectOutlookPosition(result.position);

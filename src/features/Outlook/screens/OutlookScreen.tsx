@@ -1,5 +1,3 @@
-import type { IsoDate } from '@favonio/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
@@ -9,7 +7,6 @@ import { EmptyState } from '@/components/states/EmptyState';
 import type { TabScreenProps } from '@/core/navigation/routes';
 import { WhereToFly } from '@/features/Assessment/components/WhereToFly';
 import { PositionPicker } from '@/features/LiveMap/components/PositionPicker';
-import { useToday } from '@/hooks/useToday';
 
 import { LocationField } from '../components/LocationField';
 import { LocationShortcuts } from '../components/LocationShortcuts';
@@ -19,14 +16,13 @@ import { SiteSearchResults } from '../components/SiteSearchResults';
 import { useLinkedSite } from '../hooks/useLinkedSite';
 import { useLocationChooser } from '../hooks/useLocationChooser';
 import { useOutlookLocation } from '../hooks/useOutlookLocation';
+import { useSelectedDate } from '../hooks/useSelectedDate';
 
 export function OutlookScreen(screenProps: TabScreenProps<'Outlook'>) {
   const { t } = useTranslation(['outlook', 'common']);
   const location = useOutlookLocation();
   const chooser = useLocationChooser();
-  const today = useToday();
-  const [requestedDate, setRequestedDate] = useState<IsoDate>();
-  const selectedDate = requestedDate && requestedDate > today ? requestedDate : today;
+  const [selectedDate, selectDate] = useSelectedDate();
   useLinkedSite(screenProps, chooser.chooseSite);
 
   function renderContent() {
@@ -48,7 +44,7 @@ export function OutlookScreen(screenProps: TabScreenProps<'Outlook'>) {
     }
     return (
       <>
-        <OutlookCard position={location.position} selectedDate={selectedDate} onSelectDate={setRequestedDate} />
+        <OutlookCard position={location.position} selectedDate={selectedDate} onSelectDate={selectDate} />
         <WhereToFly origin={location.position} date={selectedDate} />
       </>
     );
