@@ -11,6 +11,8 @@ import type { BriefingPart, BriefingScope } from './briefingParts';
 
 /** A resumed download does not fetch again what it has just fetched. */
 const FRESH_ENTRY_AGE_MS = MINUTE_MS;
+/** The backend queues point forecasts for its provider and refuses a burst, and a weak signal would time one out. */
+const MAX_CONCURRENT_REQUEST_COUNT = 4;
 
 export interface DownloadedPart {
   entries: KeyedEntry[];
@@ -34,8 +36,17 @@ export async function refreshEntry<Value>(services: AppServices, query: CachedQu
   }
 }
 
+async function loadInBatches<Item, Result>(items: Item[], loadItem: (item: Item) => Promise<Result>) {
+  const results: Result[] = [];
+  for (let startIndex = 0; startIndex < items.length; startIndex += MAX_CONCURRENT_REQUEST_COUNT) {
+    const batch = items.slice(startIndex, startIndex + MAX_CONCURRENT_REQUEST_COUNT);
+    results.push(...(await Promise.all(batch.map(loadItem))));
+  }
+  return results;
+}
+
 function refreshEntries(services: AppServices, queries: CachedQuery<unknown>[]) {
-  return Promise.all(queries.map(async (query) => ({ key: query.key, entry: await refreshEntry(services, query) })));
+  return loadInBatches(queries, async (query) => ({ key: query.key, entry: await refreshEntry(services, query) }));
 }
 
 function removeDuplicates<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
@@ -57,8 +68,8 @@ export async function downloadBriefingPart(part: BriefingPart, scope: BriefingSc
   const entries = results.flatMap(({ key, entry }) => (entry ? [{ key, entry }] : []));
 
   const downloads = removeDuplicates(part.listDownloads?.(scope) ?? [], ({ path }) => path);
-  const fileSizes = await Promise.all(
-    downloads.map((download) => services.downloads.pinFile(download).catch(ignoreApiError)),
+  const fileSizes = await loadInBatches(downloads, (download) =>
+    services.downloads.pinFile(download).catch(ignoreApiError),
   );
 
   const isComplete = entries.length === results.length && !fileSizes.includes(null);

@@ -18,6 +18,8 @@ function waitForNextPoll(): Promise<void> {
 
 /** Polls, because progress events are throttled and a pack that is already complete sends none. */
 async function waitForPack(pack: OfflinePack, { signal, onProgress }: AreaDownloadOptions): Promise<number> {
+  // An abort pauses the pack at once. A later pause could stop the next download of the same pack.
+  const abortEvent = new Promise((resolve) => signal.addEventListener('abort', resolve));
   let lastResourceCount = -1;
   let stalledMs = 0;
   while (!signal.aborted && stalledMs < STALL_TIMEOUT_MS) {
@@ -28,7 +30,7 @@ async function waitForPack(pack: OfflinePack, { signal, onProgress }: AreaDownlo
     onProgress((status.percentage || 0) / 100);
     stalledMs = status.completedResourceCount === lastResourceCount ? stalledMs + POLL_INTERVAL_MS : 0;
     lastResourceCount = status.completedResourceCount;
-    await waitForNextPoll();
+    await Promise.race([waitForNextPoll(), abortEvent]);
   }
   await pack.pause();
   throw new ConnectionError(`Offline pack ${pack.id} was aborted or made no progress for ${stalledMs} ms`);

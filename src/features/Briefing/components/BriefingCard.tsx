@@ -57,7 +57,7 @@ export function BriefingCard({ siteIds, stationIds }: { siteIds: string[]; stati
       </LinearGradient>
       {briefing && (
         <Card isList>
-          <SavedBriefingRow briefing={briefing} />
+          <SavedBriefingRow briefing={briefing} siteIds={siteIds} />
         </Card>
       )}
     </>
