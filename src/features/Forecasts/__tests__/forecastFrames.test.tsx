@@ -1,8 +1,9 @@
-import { HOUR_MS, MINUTE_MS } from '@favonio/domain';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@favonio/domain';
 import { act, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { advanceTime } from '@tests/support/app/advanceTime';
+import { restartTestServices, type TestServices } from '@tests/support/app/createTestServices';
 import { pressControl } from '@tests/support/app/controlActions';
 import {
   createForecastServices,
@@ -12,8 +13,21 @@ import {
   renderForecastsScreen,
   selectRegionalLayer,
 } from '@tests/support/app/forecastScreenHelpers';
-import { findMapOverlay } from '@tests/support/app/mapHelpers';
-import { setForecastManifest } from '@tests/support/fixtures/setForecastMaps';
+import { findMapOverlay, getMapFeatures, pressMap } from '@tests/support/app/mapHelpers';
+import { setForecastManifest, setForecastMaps } from '@tests/support/fixtures/setForecastMaps';
+
+const BERN = { lat: 46.95, lon: 7.45 };
+
+async function restartApp(services: TestServices): Promise<TestServices> {
+  screen.unmount();
+  return renderForecastsScreen(await restartTestServices(services));
+}
+
+/** The cover has a hole wherever the map has data. */
+function isWholeMapCovered(): boolean {
+  const geometry = getMapFeatures('noData')[0]?.geometry;
+  return geometry?.type === 'Polygon' && geometry.coordinates.length === 1;
+}
 
 function setAppState(status: AppStateStatus): void {
   AppState.currentState = status;
@@ -150,5 +164,104 @@ describe('age of the data', () => {
     await advanceTime(services, 14 * MINUTE_MS);
 
     expect(screen.getByText('Overdue · last scan 20 min ago')).toBeOnTheScreen();
+  });
+});
+
+describe('without a connection', () => {
+  it('opens a viewed frame after a restart, with its values and the offline label', async () => {
+    const services = await renderForecastsScreen();
+    act(() => services.network.setOnline(false));
+
+    await restartApp(services);
+    await pressMap(BERN);
+
+    expect(listNativeImageFrames()).toHaveLength(2);
+    expect(screen.getByLabelText(/Precipitation 1\.2 mm\/h/)).toBeOnTheScreen();
+    expect(screen.getByText('Offline – last updated at 09:46')).toBeOnTheScreen();
+  });
+
+  it('covers the map and says so when the frame is not stored', async () => {
+    const services = await renderForecastsScreen();
+    act(() => services.network.setOnline(false));
+
+    await moveTimeSlider(services, 10);
+
+    expect(listNativeImageFrames()).toEqual([]);
+    expect(isWholeMapCovered()).toBe(true);
+    expect(screen.getByText('You are offline, and this is not stored on your phone.')).toBeOnTheScreen();
+  });
+
+  it('treats a request that hangs for 8 seconds as offline', async () => {
+    const services = await renderForecastsScreen();
+    services.backend.setPending(/forecast-frames/);
+    await moveTimeSlider(services, 10);
+
+    await advanceTime(services, 8 * SECOND_MS);
+
+    expect(isWholeMapCovered()).toBe(true);
+    expect(screen.getByText('You are offline, and this is not stored on your phone.')).toBeOnTheScreen();
+  });
+
+  it('shows the stored frame of the previous run, under the name of that run', async () => {
+    const services = await renderForecastsScreen();
+    await moveTimeSlider(services, 10);
+    await moveTimeSlider(services, 1);
+    setForecastManifest(services.backend, 'europe', { runOffsetMs: 6 * HOUR_MS });
+    await advanceTime(services, 10 * MINUTE_MS);
+    expect(screen.getByText('TEST · run Fri 08:00')).toBeOnTheScreen();
+    act(() => services.network.setOnline(false));
+
+    await moveTimeSlider(services, 10);
+
+    expect(listNativeImageFrames()).toContain('europePrecipitation/04-16T00:00/04-17T12:00');
+    expect(screen.getByText('TEST · run Fri 02:00')).toBeOnTheScreen();
+    expect(screen.getByText('Offline – last updated at 09:46')).toBeOnTheScreen();
+  });
+});
+
+describe('when the backend fails', () => {
+  it('shows a skeleton over a covered map while the first manifest loads', async () => {
+    const services = createForecastServices();
+    services.backend.setPending('/forecast-maps/europe');
+
+    await renderForecastsScreen(services);
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    expect(isWholeMapCovered()).toBe(true);
+  });
+
+  it.each([/forecast-maps/, /forecast-frames/])('recovers from an error of %s with Retry', async (pathPattern) => {
+    const services = createForecastServices();
+    services.backend.setStatus(pathPattern, 503);
+    await renderForecastsScreen(services);
+    expect(screen.getByText('Forecast map did not load')).toBeOnTheScreen();
+    setForecastMaps(services.backend);
+
+    await pressControl('button', 'Retry');
+
+    expect(listNativeImageFrames()).toHaveLength(2);
+    expect(isWholeMapCovered()).toBe(false);
+  });
+
+  it('keeps the other products working when the radar is down', async () => {
+    const services = await renderForecastsScreen();
+    services.backend.setStatus('/forecast-maps/radar', 503);
+    await selectRegionalLayer('Radar');
+    expect(screen.getByText('Radar image did not load')).toBeOnTheScreen();
+
+    await pressControl('radio', 'Precipitation');
+
+    expect(listNativeImageFrames()).toEqual(['alpsPrecipitation/04-16T03:00/04-16T08:00']);
+  });
+
+  it('names a layer that the run lacks, and draws the others', async () => {
+    const services = createForecastServices();
+    setForecastManifest(services.backend, 'europe', { missingFieldId: 'precipitation' });
+
+    await renderForecastsScreen(services);
+
+    expect(screen.getByText('Not available: Precipitation')).toBeOnTheScreen();
+    expect(screen.queryByText('Precipitation · mm/h')).toBeNull();
+    expect(listNativeImageFrames()).toEqual(['totalClouds/04-16T00:00/04-16T09:00']);
   });
 });
