@@ -24,6 +24,7 @@ export interface DownloadCache {
   loadBytes<Value>(download: Download, parseBytes: (bytes: Bytes) => Value): Promise<Value>;
   loadText<Value>(download: Download, parseText: (text: string) => Value): Promise<Value>;
   loadUri(download: Download): Promise<string>;
+  hasFile(download: Download): Promise<boolean>;
   /** Stores a file exempt from eviction, and resolves with its size in bytes. Rejects if storage is full. */
   pinFile(download: Download): Promise<number>;
   unpinFilesExcept(retainedDownloads: Download[]): Promise<void>;
@@ -119,6 +120,8 @@ export function createDownloadCache(api: ApiClient, fileStorage: FileStorage): D
       // With full storage there is no file, and the map loads the content from the backend.
       return (await findUri(download)) ?? api.getUrl(download.path);
     },
+
+    hasFile: async (download) => (await findUri(download)) !== null,
 
     async pinFile(download) {
       const pinnedBytes = await readBytes(getPinnedFilePath(download));
