@@ -108,6 +108,23 @@ function listAndroidViolations(overlays: MapOverlay[]): string[] {
     .map((layer) => `icon-padding of layer ${layer.id} must not be a number on Android`);
 }
 
+function hasRangeCheck(expression: unknown): boolean {
+  if (!Array.isArray(expression)) {
+    return false;
+  }
+  const [operator, ...operands] = expression;
+  const isPair = operator === 'all' && operands.length === 2;
+  return (isPair && operands.every((operand) => ['<=', '>='].includes(operand[0]))) || operands.some(hasRangeCheck);
+}
+
+/** MapLibre for iOS turns such a pair into one BETWEEN predicate, even if they compare different values. */
+function listIosViolations(overlays: MapOverlay[]): string[] {
+  return overlays
+    .flatMap((overlay) => overlay.layers)
+    .filter((layer) => hasRangeCheck(layer.filter))
+    .map((layer) => `filter of layer ${layer.id} must not join two <= or >= comparisons with all on iOS`);
+}
+
 /** The overlays' violations of the MapLibre style specification and of the native renderer's limits. */
 export function validateOverlays(overlays: MapOverlay[]): string[] {
   const rasterSource: SourceSpecification = { type: 'raster', tiles: [FAKE_FUNCTIONS_URL] };
@@ -118,5 +135,5 @@ export function validateOverlays(overlays: MapOverlay[]): string[] {
     ),
     layers: overlays.flatMap(({ id, layers }) => layers.map(({ slot, ...layer }) => ({ ...layer, source: id }))),
   });
-  return [...errors.map((error) => error.message), ...listAndroidViolations(overlays)];
+  return [...errors.map((error) => error.message), ...listAndroidViolations(overlays), ...listIosViolations(overlays)];
 }

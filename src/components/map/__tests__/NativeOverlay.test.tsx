@@ -1,7 +1,8 @@
 import { COUNTRY_BOUNDS } from '@favonio/domain';
+import { Layer } from '@maplibre/maplibre-react-native';
 import { render, screen } from '@testing-library/react-native';
 
-import type { MapSource } from '../MapOverlay';
+import type { MapOverlay, MapSource } from '../MapOverlay';
 import { NativeOverlay } from '../NativeOverlay';
 
 function createOverlayElement(source: MapSource) {
@@ -11,6 +12,24 @@ function createOverlayElement(source: MapSource) {
 }
 
 describe('NativeOverlay', () => {
+  it('gives text its own source, so that missing glyphs hide no other layer', () => {
+    const overlay: MapOverlay = {
+      id: 'zones',
+      source: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
+      layers: [
+        { id: 'zones-label', type: 'symbol', slot: 'labels', layout: { 'text-field': ['get', 'name'] } },
+        { id: 'zones-outline', type: 'line', slot: 'lines' },
+      ],
+    };
+
+    render(<NativeOverlay overlay={overlay} />);
+
+    expect(screen.UNSAFE_getAllByType(Layer).map((layer) => layer.props)).toMatchObject([
+      { id: 'zones-outline', source: 'zones' },
+      { id: 'zones-label', source: 'zones-text' },
+    ]);
+  });
+
   it('mounts a new native source when the tile URL changes', () => {
     const source = { type: 'raster', tileSize: 256, minZoom: 5, maxZoom: 12 } as const;
     render(createOverlayElement({ ...source, tileUrlTemplate: 'first' }));
