@@ -22,6 +22,8 @@ export const MAP_SLOTS = [
   'labels',
   'points',
   'stations',
+  'clusters',
+  'forecastPins',
   'sites',
   'windArrows',
   'badges',

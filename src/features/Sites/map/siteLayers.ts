@@ -6,8 +6,12 @@ import { palette } from '@/constants/colors';
 
 const PIN_SIZE: ExpressionSpecification = ['interpolate', ['linear'], ['zoom'], 6, 0.7, 9.5, 1];
 const LANDING_PIN_SIZE: ExpressionSpecification = ['interpolate', ['linear'], ['zoom'], 7, 0.55, 11, 1];
-const MIN_WEDGE_ZOOM = 7.5;
-const ALL_LANDINGS_ZOOM = 11;
+
+/** Below `detailZoom` a pin is drawn only where it collides with no other. */
+const PIN_STYLES = {
+  takeoff: { detailZoom: 8, iconSize: PIN_SIZE },
+  landing: { detailZoom: 11, iconSize: LANDING_PIN_SIZE },
+} satisfies Record<SiteType, object>;
 
 const LABEL_STYLES = {
   takeoff: { minZoom: 8, color: palette.green900, offsetEm: 1.75 },
@@ -23,7 +27,7 @@ function createWedgeLayer(orientation: Orientation): MapLayer {
     id: `sites-wedge-${orientation}`,
     type: 'symbol',
     slot: 'sites',
-    minzoom: MIN_WEDGE_ZOOM,
+    minzoom: PIN_STYLES.takeoff.detailZoom,
     filter: ['has', orientation],
     layout: {
       'icon-image': ['get', orientation],
@@ -58,32 +62,29 @@ function createLabelLayer(siteType: SiteType): MapLayer {
   };
 }
 
-const takeoffLayer: MapLayer = {
-  id: 'sites-takeoff',
-  type: 'symbol',
-  slot: 'sites',
-  filter: createTypeFilter('takeoff'),
-  layout: { 'icon-image': ['get', 'pin'], 'icon-size': PIN_SIZE, 'icon-allow-overlap': true },
-};
+function createThinnedPinLayer(siteType: SiteType): MapLayer {
+  const { detailZoom, iconSize } = PIN_STYLES[siteType];
+  return {
+    id: `sites-${siteType}-thinned`,
+    type: 'symbol',
+    slot: 'clusters',
+    maxzoom: detailZoom,
+    filter: createTypeFilter(siteType),
+    layout: { 'icon-image': ['get', 'pin'], 'icon-size': iconSize },
+  };
+}
 
-/** From afar, a landing is drawn only where it collides with no other pin. */
-const thinnedLandingLayer: MapLayer = {
-  id: 'sites-landing-thinned',
-  type: 'symbol',
-  slot: 'sites',
-  maxzoom: ALL_LANDINGS_ZOOM,
-  filter: createTypeFilter('landing'),
-  layout: { 'icon-image': ['get', 'pin'], 'icon-size': LANDING_PIN_SIZE },
-};
-
-/** A landing with a badge is never thinned, or its badge would seem to belong to a neighbour. */
-const landingLayer: MapLayer = {
-  id: 'sites-landing',
-  type: 'symbol',
-  slot: 'sites',
-  filter: ['all', createTypeFilter('landing'), ['any', ['has', 'badge'], ['>=', ['zoom'], ALL_LANDINGS_ZOOM]]],
-  layout: { 'icon-image': ['get', 'pin'], 'icon-size': LANDING_PIN_SIZE, 'icon-allow-overlap': true },
-};
+/** A pin with a badge is never thinned, or its badge would seem to belong to a neighbour. */
+function createPinLayer(siteType: SiteType): MapLayer {
+  const { detailZoom, iconSize } = PIN_STYLES[siteType];
+  return {
+    id: `sites-${siteType}`,
+    type: 'symbol',
+    slot: 'sites',
+    filter: ['all', createTypeFilter(siteType), ['any', ['has', 'badge'], ['>=', ['zoom'], detailZoom]]],
+    layout: { 'icon-image': ['get', 'pin'], 'icon-size': iconSize, 'icon-allow-overlap': true },
+  };
+}
 
 const badgeLayer: MapLayer = {
   id: 'sites-badge',
@@ -98,19 +99,25 @@ const badgeLayer: MapLayer = {
   },
 };
 
-/** A symbol and not a circle layer, because only symbols keep labels away. */
+/** The count takes the first anchor at which it covers no other pin, and `icon-text-fit` makes the disc follow it. */
 const clusterLayer: MapLayer = {
   id: 'sites-cluster',
   type: 'symbol',
-  slot: 'badges',
+  slot: 'clusters',
   filter: ['has', 'point_count'],
   layout: {
     'icon-image': 'clusterPin',
     'icon-size': ['step', ['get', 'point_count'], 0.78, 41, 0.89, 91, 1],
+    'icon-text-fit': 'height',
+    // With one line of text, this gives the image's height of 46 dp.
+    'icon-text-fit-padding': [15.2, 0, 15.2, 0],
     'icon-allow-overlap': true,
     'text-field': ['to-string', ['get', 'point_count']],
     'text-font': [MAP_FONTS.bold],
     'text-size': 13,
+    'text-padding': 4,
+    'text-variable-anchor': ['literal', ['center', 'left', 'right', 'top', 'bottom']],
+    'text-radial-offset': 1.5,
     'text-allow-overlap': true,
   },
   paint: { 'text-color': palette.white },
@@ -119,10 +126,11 @@ const clusterLayer: MapLayer = {
 export const siteLayers: MapLayer[] = [
   createLabelLayer('landing'),
   createLabelLayer('takeoff'),
-  thinnedLandingLayer,
-  landingLayer,
-  ...ORIENTATIONS.map(createWedgeLayer),
-  takeoffLayer,
-  badgeLayer,
+  createThinnedPinLayer('landing'),
+  createThinnedPinLayer('takeoff'),
   clusterLayer,
+  createPinLayer('landing'),
+  ...ORIENTATIONS.map(createWedgeLayer),
+  createPinLayer('takeoff'),
+  badgeLayer,
 ];

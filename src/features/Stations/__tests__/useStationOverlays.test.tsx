@@ -11,6 +11,7 @@ import { createTestStation, getTimeBeforeNowMs, setBackendStations } from '@test
 
 import { useStationOverlays } from '../hooks/useStationOverlays';
 import { createStationFeatures } from '../map/createStationFeatures';
+import { createSiteGrid } from '../map/pinPlacements';
 
 function StationMap({ isEnabled }: { isEnabled: boolean }) {
   const overlays = useStationOverlays({ isEnabled }).data ?? [];
@@ -97,7 +98,9 @@ describe('createStationFeatures', () => {
       createTestStation({ id: 'strong', lon: 7.87, reading: { gustKmh: 50 } }),
     ];
 
-    expect(createStationFeatures(stations, TEST_NOW_MS).features.map((feature) => feature.properties)).toMatchObject([
+    const { features } = createStationFeatures(stations, TEST_NOW_MS, createSiteGrid([]));
+
+    expect(features.map((feature) => feature.properties)).toMatchObject([
       { id: 'strong', minZoom: 4 },
       { id: 'weak', minZoom: 9 },
       { id: 'stale', minZoom: 13 },

@@ -8,28 +8,36 @@ import {
 } from '@favonio/domain';
 import type { FeatureCollection } from 'geojson';
 
+import { createPointFeature } from '@/components/map/mapCoordinates';
 import { getWindColors } from '@/constants/windScale';
 import { formatMeanAndGust } from '@/utils/formatNumbers';
 
 import { calculateMinZooms } from './calculateMinZooms';
+import { listPinPlacements, type SiteGrid } from './pinPlacements';
 
 const STALE_PRIORITY = -1;
 
 function createPinProperties({ id, reading }: WindStation, isStale: boolean) {
+  const meanColors = getWindColors(isStale ? null : reading.windKmh, 'mean');
   return {
     id,
     isStale,
     // The parentheses mark a stale reading for those who cannot tell grey from a pale colour.
     label: isStale ? `(${formatMeanAndGust(reading)})` : formatMeanAndGust(reading),
     arrowImage: `stationArrow-${isStale ? 'stale' : getWindLevel(reading.windKmh, 'mean')}`,
-    meanColor: getWindColors(isStale ? null : reading.windKmh, 'mean').fill,
+    meanColor: meanColors.fill,
+    gustOutlineColor: meanColors.text,
     ...(reading.dirDeg !== null && { rotationDeg: getDownwindDeg(reading.dirDeg) }),
     ...(reading.gustKmh !== null && !isStale && { gustColor: getWindColors(reading.gustKmh, 'gust').fill }),
   };
 }
 
-/** One point per visible station. Where pins would overlap, the strongest current wind stays. */
-export function createStationFeatures(stations: StationWithReading[], nowMs: number): FeatureCollection {
+/** One point per visible station and placement. Where pins would overlap, the strongest current wind stays. */
+export function createStationFeatures(
+  stations: StationWithReading[],
+  nowMs: number,
+  siteGrid: SiteGrid,
+): FeatureCollection {
   const pins = selectWindStations(stations, nowMs)
     .map((station) => {
       const isStale = getReadingState(station.reading, nowMs) === 'stale';
@@ -39,12 +47,10 @@ export function createStationFeatures(stations: StationWithReading[], nowMs: num
     .sort((first, second) => second.priority - first.priority);
   const minZooms = calculateMinZooms(pins.map((pin) => pin.station));
 
-  return {
-    type: 'FeatureCollection',
-    features: pins.map(({ station, isStale }, pinIndex) => ({
-      type: 'Feature',
-      geometry: { type: 'Point', coordinates: [station.lon, station.lat] },
-      properties: { ...createPinProperties(station, isStale), minZoom: minZooms[pinIndex], sortKey: pinIndex },
-    })),
-  };
+  const features = pins.flatMap(({ station, isStale }, pinIndex) =>
+    listPinPlacements(station, minZooms[pinIndex] ?? 0, siteGrid).map(({ position, minZoom, maxZoom }) =>
+      createPointFeature(position, { ...createPinProperties(station, isStale), minZoom, maxZoom, sortKey: pinIndex }),
+    ),
+  );
+  return { type: 'FeatureCollection', features };
 }

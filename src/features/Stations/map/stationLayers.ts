@@ -11,7 +11,6 @@ import strongArrow from '@/assets/map/stationArrow-strong.png';
 import stationLabel from '@/assets/map/stationLabel.png';
 import type { MapLayer } from '@/components/map/MapOverlay';
 import { palette } from '@/constants/colors';
-import { windScale } from '@/constants/windScale';
 
 export const STATION_IMAGES = {
   'stationArrow-calm': calmArrow,
@@ -24,9 +23,14 @@ export const STATION_IMAGES = {
   stationLabel,
 };
 
-const IS_VISIBLE: ExpressionSpecification = ['>=', ['zoom'], ['get', 'minZoom']];
+const IS_VISIBLE: ExpressionSpecification = [
+  'all',
+  ['>=', ['zoom'], ['get', 'minZoom']],
+  ['<', ['zoom'], ['get', 'maxZoom']],
+];
 const HAS_DIRECTION: ExpressionSpecification = ['has', 'rotationDeg'];
-const DARK_FILLS = [windScale.strong.fill, windScale.severe.fill];
+/** Makes MapLibre cache the glyph range of the dashes while online, before a label such as "12/—" needs it offline. */
+const ZERO_WIDTH_SPACE = '\u200B';
 
 /** MapLibre places upper layers first. The labels are the lowest layer, so they move out of the arrows' way. */
 export const STATION_LAYERS: MapLayer[] = [
@@ -36,16 +40,17 @@ export const STATION_LAYERS: MapLayer[] = [
     slot: 'stations',
     filter: IS_VISIBLE,
     layout: {
-      'text-field': ['get', 'label'],
+      'text-field': ['concat', ['get', 'label'], ZERO_WIDTH_SPACE],
       'text-font': [MAP_FONTS.bold],
       'text-size': 12,
-      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+      'text-variable-anchor': ['literal', ['top', 'bottom', 'left', 'right', 'top-right', 'bottom-right']],
       'text-radial-offset': 2.1,
       'icon-image': 'stationLabel',
       'icon-text-fit': 'both',
       'icon-text-fit-padding': [2, 6, 2, 6],
       'icon-allow-overlap': true,
       'text-padding': 0,
+      'text-allow-overlap': true,
       'symbol-sort-key': ['get', 'sortKey'],
     },
     paint: { 'text-color': ['case', ['get', 'isStale'], palette.neutral500, palette.neutral950] },
@@ -82,7 +87,7 @@ export const STATION_LAYERS: MapLayer[] = [
     paint: {
       'circle-radius': 2.7,
       'circle-color': ['get', 'gustColor'],
-      'circle-stroke-color': ['match', ['get', 'meanColor'], DARK_FILLS, palette.white, palette.neutral950],
+      'circle-stroke-color': ['get', 'gustOutlineColor'],
       'circle-stroke-width': 1,
     },
   },
