@@ -66,7 +66,7 @@ describe('layer sheet', () => {
     await restartOffline(services);
 
     expect(findMapOverlay('gliderChart')).toBeDefined();
-    expect(screen.getByText('Airspace below 4000 m')).toBeOnTheScreen();
+    expect(screen.getByText('Airspace above 4000 m is hidden')).toBeOnTheScreen();
   });
 
   it('removes the altitude limit at the last step of the slider', async () => {
@@ -92,6 +92,21 @@ describe('layer sheet', () => {
     await toggleLayers('Obstacles');
 
     expect(screen.getByText('Zoom in to see obstacles')).toBeOnTheScreen();
+  });
+});
+
+describe('terrain', () => {
+  it.each([
+    [0, 10],
+    [1, 11],
+  ])('prefetches %d tiles at zoom %d', async (expectedTileCount, zoom) => {
+    const { services } = await renderLiveMap();
+
+    await moveMap({ zoom });
+
+    expect(services.backend.requestedPaths.filter((path) => path.startsWith('/terrain/'))).toHaveLength(
+      expectedTileCount,
+    );
   });
 });
 

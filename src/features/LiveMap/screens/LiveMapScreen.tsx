@@ -22,6 +22,7 @@ import { useLiveMapOverlays } from '../hooks/useLiveMapOverlays';
 import { useMapLayers } from '../hooks/useMapLayers';
 import { useOpenMapFeature } from '../hooks/useOpenMapFeature';
 import { useRoutePosition } from '../hooks/useRoutePosition';
+import { useTerrainPrefetch } from '../hooks/useTerrainPrefetch';
 import { ZOOM_LIMITS } from '../map/cameraLimits';
 
 export function LiveMapScreen(screenProps: TabScreenProps<'LiveMap'>) {
@@ -47,6 +48,7 @@ export function LiveMapScreen(screenProps: TabScreenProps<'LiveMap'>) {
   }
 
   useRoutePosition(screenProps, showOnMap);
+  useTerrainPrefetch(viewport);
 
   function queryMapCenter() {
     setIsLayerSheetOpen(false);
@@ -57,7 +59,8 @@ export function LiveMapScreen(screenProps: TabScreenProps<'LiveMap'>) {
 
   return (
     <View style={styles.screen}>
-      <View aria-hidden={isSearchOpen} style={StyleSheet.absoluteFill}>
+      {/* Toggling aria-hidden on a collapsable view would detach the native map and destroy its surface. */}
+      <View collapsable={false} aria-hidden={isSearchOpen} style={StyleSheet.absoluteFill}>
         <MapView
           ref={mapRef}
           testID="live-map"

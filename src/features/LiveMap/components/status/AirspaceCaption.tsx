@@ -15,5 +15,5 @@ export function AirspaceCaption({ zoom }: { zoom: number }) {
   if (zoom < MIN_AIRSPACE_ZOOM) {
     return <MapCaption text={t('status.zoomForAirspace')} />;
   }
-  return airspaceBelowM !== null && <MapCaption text={`${t('airspaceBelow.label')} ${airspaceBelowM} m`} />;
+  return airspaceBelowM !== null && <MapCaption text={t('status.airspaceHidden', { altitudeM: airspaceBelowM })} />;
 }
