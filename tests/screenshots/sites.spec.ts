@@ -24,12 +24,21 @@ defineScreenshot('site-detail-scrolled', async ({ page, translator }) => {
   await page.getByRole('button', { name: translator.t('sites:detail.directions') }).scrollIntoViewIfNeeded();
 });
 
-defineScreenshot('site-detail-offline', async ({ page }) => {
-  await openLoadedScreen(page, '/sites/luegibrueggli');
-  await setConnection(page, 'offline');
-});
+defineScreenshot(
+  'site-detail-offline',
+  async ({ page }) => {
+    await openLoadedScreen(page, '/sites/luegibrueggli');
+    await setConnection(page, 'offline');
+  },
+  { height: 3000 },
+);
 
 defineScreenshot('club', ({ page }) => openLoadedScreen(page, '/clubs/wolkenleiter'), { height: 1900 });
+
+defineScreenshot('club-offline', async ({ page }) => {
+  await openLoadedScreen(page, '/clubs/wolkenleiter');
+  await setConnection(page, 'offline');
+});
 
 const UNKNOWN_PATHS = { 'site-detail': '/sites/unknown', club: '/clubs/unknown' };
 

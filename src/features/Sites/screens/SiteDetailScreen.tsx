@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
+import { CompactOfflineLabelContext } from '@/components/states/CompactOfflineLabelContext';
 import { LoadingState } from '@/components/states/LoadingState';
 import { ResourceStatusNotice } from '@/components/states/ResourceStatusNotice';
 import { useSite } from '@/core/models/Site/Site';
@@ -40,7 +41,9 @@ export function SiteDetailScreen({ route }: RootScreenProps<'SiteDetail'>) {
       <SiteTitle site={site} />
       {statusNotice}
       <StatusWarning status={site.status} />
-      <SiteCards site={site} />
+      <CompactOfflineLabelContext value={state.status === 'offline'}>
+        <SiteCards site={site} />
+      </CompactOfflineLabelContext>
       <SyncFooter editedAtMs={site.updatedAt} syncedAtMs={state.syncedAtMs} />
     </SiteLayout>
   );
