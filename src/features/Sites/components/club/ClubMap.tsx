@@ -1,5 +1,5 @@
 import { calculateDistanceM, type Site } from '@favonio/domain';
-import { least, sum } from 'd3-array';
+import { least, mean } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +13,8 @@ import { StaticSiteMap } from '../StaticSiteMap';
 const PIN_PADDING = { top: 32, right: 52, bottom: 48, left: 52 };
 
 function findCentralSite(sites: Site[]): Site | undefined {
-  return least(sites, (site) => sum(sites, (otherSite) => calculateDistanceM(site, otherSite)));
+  const centroid = { lat: mean(sites, (site) => site.lat) ?? 0, lon: mean(sites, (site) => site.lon) ?? 0 };
+  return least(sites, (site) => calculateDistanceM(site, centroid));
 }
 
 export function ClubMap({ sites }: { sites: Site[] }) {
