@@ -11,6 +11,7 @@ import {
   createTestFlightLevel,
   createTestLimit,
   createTestObstacle,
+  TEST_POSITION,
 } from '@tests/support/fixtures/createTestAirspace';
 import { createTestStation, setBackendStations } from '@tests/support/fixtures/createTestStation';
 import { setGeodata, setZones } from '@tests/support/fixtures/setGeodata';
@@ -258,9 +259,12 @@ describe('AirspaceSheet after a restart', () => {
     expect(screen.queryByText(/lists no/)).toBeNull();
   });
 
-  it('uses a stored cell offline after a new version has changed other cells', async () => {
+  it.each([
+    { changedCell: 'another cell', lat: 47, lon: 9 },
+    { changedCell: 'that cell', ...TEST_POSITION },
+  ])('lists a stored cable offline after a new version has changed $changedCell', async ({ lat, lon }) => {
     const services = await pressAndRestart(createGeodataServices(GEODATA));
-    setGeodata(services.backend, { obstacles: [createTestObstacle(), createTestObstacle({ path: [[9, 47]] })] });
+    setGeodata(services.backend, { obstacles: [createTestObstacle(), createTestObstacle({ path: [[lon, lat]] })] });
 
     await renderOffline(await syncAndRestart(services));
 
