@@ -1,11 +1,10 @@
-import { interpolateLinear } from '@favonio/domain';
+import { interpolateLinear, ZERO_CELSIUS_K } from '@favonio/domain';
 
 import { calculateGaussian, calculateSmoothstep } from '../procedural/curves';
 import { calculateSky, type ColumnState } from './calculateSky';
 import type { SampleColumn } from './SampleWeather';
 import { calculateFreeWind, calculateSurfaceWind } from './sampleWind';
 
-const ZERO_CELSIUS_K = 273.15;
 const STANDARD_LAPSE_K_PER_M = 0.0065;
 const DEW_POINT_LAPSE_K_PER_M = 0.0018;
 /** Rd · lapse rate / g, of the barometric formula. */

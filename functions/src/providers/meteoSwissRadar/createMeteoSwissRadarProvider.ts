@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 
 import { HTTP_NOT_MODIFIED } from '../createHttpClient';
+import { isNotFoundError } from '../isNotFoundError';
 import type { ProviderContext } from '../ProviderContext';
 import { ProviderError } from '../ProviderError';
 import type { RadarFile, RadarProvider } from '../RadarProvider';
@@ -11,7 +12,6 @@ import { reprojectComposite } from './reprojectComposite';
 
 const DEFAULT_BASE_URL = 'https://data.geo.admin.ch';
 const COLLECTION_ID = 'ch.meteoschweiz.ogd-radar-precip';
-const HTTP_NOT_FOUND = 404;
 
 /** There is one STAC item for each UTC day. */
 function getItemId(timeMs: number): string {
@@ -39,7 +39,7 @@ export function createMeteoSwissRadarProvider({ http, clock, environment }: Prov
 
   /** Just after midnight UTC the new day's item does not exist yet. */
   function ignoreMissingItem(error: unknown): RadarFile[] {
-    if (error instanceof ProviderError && error.httpStatus === HTTP_NOT_FOUND) {
+    if (isNotFoundError(error)) {
       return [];
     }
     throw error;

@@ -3,15 +3,14 @@ import type { OmFileReader } from '@openmeteo/file-reader';
 import { DateTime } from 'luxon';
 
 import type { GridProvider, GridRun, GridValues, GridVariable } from '../GridProvider';
+import { isNotFoundError } from '../isNotFoundError';
 import type { ProviderContext } from '../ProviderContext';
-import { ProviderError } from '../ProviderError';
 import { GRID_MODELS } from './gridModels';
 import { getWindowGrid, readWindow } from './gridWindow';
 import { parseLatestRun } from './parseLatestRun';
 import { readOmFile } from './readOmFile';
 
 const DEFAULT_BUCKET_URL = 'https://openmeteo.s3.amazonaws.com';
-const HTTP_NOT_FOUND = 404;
 
 function getStepPath({ productId, runTime }: GridRun, time: number): string {
   const runDirectory = DateTime.fromMillis(runTime, { zone: 'utc' }).toFormat("yyyy/MM/dd/HHmm'Z'");
@@ -77,7 +76,7 @@ export function createOpenMeteoGridProvider({ http, logger, environment }: Provi
         // The sea is marked as -999.
         return heightsM && heightsM.map((heightM) => Math.max(0, heightM));
       } catch (error) {
-        if (error instanceof ProviderError && error.httpStatus === HTTP_NOT_FOUND) {
+        if (isNotFoundError(error)) {
           return null;
         }
         throw error;
