@@ -1,6 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { createTemporaryMember } from './support/createTemporaryMember';
+import { openCardCheckPage } from './support/openCardCheckPage';
+import { openWithRole } from './support/openWithRole';
 import { setConnection } from './support/setConnection';
 import { signIn } from './support/signIn';
 import { findStackDocuments } from './support/stackFirestore';
@@ -38,7 +40,7 @@ test('Acceptance check 8: the card works offline, also after a restart', async (
 });
 
 test('the card shows at once after a restart on a connection that never answers', async ({ page }) => {
-  await signIn(page, await createTemporaryMember());
+  await openWithRole(page, 'editor', '/profile');
   await expect(getQrCode(page)).toBeVisible();
 
   await setConnection(page, 'hanging');
@@ -49,11 +51,9 @@ test('the card shows at once after a restart on a connection that never answers'
 });
 
 test('the link in the QR code opens a page that says Valid', async ({ page }) => {
-  const cardResponse = page.waitForResponse('**/issueMembershipCard', { timeout: 0 });
-  await signIn(page, await createTemporaryMember());
-  const { result } = await (await cardResponse).json();
+  const member = await openWithRole(page, 'editor', '/profile');
 
-  await page.goto(result.checkUrl);
+  await openCardCheckPage(page, member.id);
 
   await expect(page.getByRole('heading')).toHaveText('Valid');
 });
@@ -72,10 +72,10 @@ test('sign-out leaves nothing of the member in storage', async ({ page }) => {
 
 test('account deletion removes the notes and ends the session on another phone', async ({ page, browser }) => {
   const member = await createTemporaryMember({}, { noteTextsBySiteId: { niesen: 'Private text' } });
-  const otherPage = await browser.newPage();
-  await signIn(otherPage, member);
-  await otherPage.getByRole('tab', { name: 'Details' }).click();
   await signIn(page, member);
+  const otherPage = await browser.newPage({ storageState: await page.context().storageState() });
+  await otherPage.goto('/profile');
+  await otherPage.getByRole('tab', { name: 'Details' }).click();
 
   await page.getByRole('button', { name: /^Account/ }).click();
   await page.getByRole('button', { name: 'Delete account' }).click();

@@ -17,9 +17,9 @@ import { getAccessResult } from '@tests/rules/support/getAccessResult';
 import { createTestSite } from '@tests/support/fixtures/createTestSite';
 
 import { createTemporaryMember } from './support/createTemporaryMember';
-import { moveMapTo, openMapAt, queryRenderedFeatures } from './support/mapHelpers';
+import { moveMapTo, queryRenderedFeatures } from './support/mapHelpers';
+import { openWithRole } from './support/openWithRole';
 import { signIn } from './support/signIn';
-import { signInWithRole } from './support/signInWithRole';
 import { stackFirestore } from './support/stackFirestore';
 import { stackSettings } from './support/stackSettings';
 
@@ -54,8 +54,8 @@ test.afterEach(async () => {
 });
 
 test('Acceptance check 3: an editor creates a take-off once it has an orientation', async ({ page }) => {
-  await signInWithRole(page, 'editor');
-  await openMapAt(page, { lat: 46.64, lon: 7.87 });
+  await openWithRole(page, 'editor', '/');
+  await moveMapTo(page, { lat: 46.64, lon: 7.87 }, 11);
   await page.getByRole('button', { name: 'New site' }).click();
   await page.getByRole('button', { name: 'Pick on map' }).click();
   await moveMapTo(page, SITE_POSITION, 11);
@@ -79,9 +79,8 @@ test('Acceptance check 3: an editor creates a take-off once it has an orientatio
 
 test('Acceptance check 4: an editor cannot edit the site of another club', async ({ page }) => {
   const ownSite = await createOwnClubSite();
-  const editor = await signInWithRole(page, 'editor');
 
-  await page.goto('/sites/marbachegg');
+  const editor = await openWithRole(page, 'editor', '/sites/marbachegg');
 
   await expect(page.getByRole('heading', { name: 'Marbachegg' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Edit', exact: true })).toBeHidden();
@@ -93,10 +92,9 @@ test('a closed take-off reaches a pilot in a second browser within seconds', asy
   const site = await createOwnClubSite();
   const pilotPage = await browser.newPage();
   await signIn(pilotPage, await createTemporaryMember({}, { favourites: [{ kind: 'site', targetId: site.id }] }));
-  await pilotPage.goto('/favourites');
+  await pilotPage.getByRole('tab', { name: 'Favourites' }).click();
   await expect(pilotPage.getByText(SITE_NAME)).toBeVisible();
-  await signInWithRole(page, 'editor');
-  await page.goto(`/sites/${site.id}`);
+  await openWithRole(page, 'editor', `/sites/${site.id}`);
 
   await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await page.getByRole('radio', { name: 'Closed' }).click();
@@ -110,8 +108,7 @@ test('a closed take-off reaches a pilot in a second browser within seconds', asy
 
 test('a new notice appears on the site', async ({ page }) => {
   const site = await createOwnClubSite();
-  await signInWithRole(page, 'editor');
-  await page.goto(`/sites/${site.id}`);
+  await openWithRole(page, 'editor', `/sites/${site.id}`);
 
   await page.getByRole('button', { name: 'Manage notices' }).click();
   await page.getByRole('button', { name: 'New notice' }).click();

@@ -1,14 +1,14 @@
 import type { Page } from '@playwright/test';
 import type { i18n } from 'i18next';
 
-import { signInWithRole } from '../e2e/support/signInWithRole';
+import { openWithRole } from '../e2e/support/openWithRole';
 import { defineScreenshot } from './defineScreenshot';
 
 interface RoleScenario {
-  role: 'editor' | 'admin';
+  role: 'member' | 'editor' | 'admin';
   path: string;
   height?: number;
-  /** Runs after the sign-in and before `path` is opened. */
+  /** Runs in the signed-in app, which is then restarted. */
   prepareBackend?: (page: Page) => Promise<unknown>;
 }
 
@@ -21,9 +21,11 @@ export function defineRoleScreenshot(
   defineScreenshot(
     name,
     async ({ page, translator }) => {
-      await signInWithRole(page, role, translator);
-      await prepareBackend?.(page);
-      await page.goto(path);
+      await openWithRole(page, role, path, translator);
+      if (prepareBackend) {
+        await prepareBackend(page);
+        await page.goto(path);
+      }
       await prepareState(page, translator);
     },
     { height },

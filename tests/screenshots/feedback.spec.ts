@@ -8,8 +8,10 @@ import { signIn } from '@tests/e2e/support/signIn';
 import { stackFirestore } from '@tests/e2e/support/stackFirestore';
 import { createTestFeedback } from '@tests/support/fixtures/createTestMember';
 
+import { defineRoleScreenshot } from './defineRoleScreenshot';
 import { defineScreenshot } from './defineScreenshot';
 
+const PROFILE = { role: 'member', path: '/profile' } as const;
 const MESSAGE = 'The windsock at the Lehn landing has moved to the north side of the field.';
 
 const SENT_FEEDBACK = [
@@ -48,4 +50,16 @@ defineScreenshot('sent-feedback-empty-offline', async ({ page, translator }) => 
   await openSentFeedback(page, translator, []);
   await page.getByText(translator.t('feedback:sent.emptyTitle')).waitFor();
   await setConnection(page, 'offline');
+});
+
+defineRoleScreenshot('sent-feedback-loading', PROFILE, async (page, { t }) => {
+  await setConnection(page, 'hanging');
+  await page.getByRole('button', { name: t('feedback:sent.title') }).click();
+  await page.getByRole('progressbar').last().waitFor();
+});
+
+defineRoleScreenshot('sent-feedback-error', PROFILE, async (page, { t }) => {
+  await setConnection(page, 'offline');
+  await page.getByRole('button', { name: t('feedback:sent.title') }).click();
+  await page.getByText(t('feedback:sent.loadFailed')).waitFor();
 });

@@ -4,12 +4,16 @@ import type { i18n } from 'i18next';
 
 import type { LicenceFields } from '@dev/seed/writeMemberRecord';
 import { createTemporaryMember } from '@tests/e2e/support/createTemporaryMember';
+import { openCardCheckPage } from '@tests/e2e/support/openCardCheckPage';
+import { openWithRole } from '@tests/e2e/support/openWithRole';
 import { setConnection } from '@tests/e2e/support/setConnection';
 import { requestSignInCode, signIn } from '@tests/e2e/support/signIn';
 
+import { defineRoleScreenshot } from './defineRoleScreenshot';
 import { defineScreenshot } from './defineScreenshot';
 
 const CARD_CALLABLE_PATTERN = '**/issueMembershipCard';
+const ACCOUNT = { role: 'member', path: '/account' } as const;
 const EDITOR: Partial<Member> = { roles: ['member', 'editor'], editorClubIds: ['wolkenleiter'] };
 
 const PILOT_LICENCE: LicenceFields = {
@@ -66,10 +70,7 @@ defineScreenshot('sign-in-wrong-code', async ({ page, translator }) => {
   await page.getByText(translator.t('signIn:code.wrong', { count: 4 })).waitFor();
 });
 
-defineScreenshot('profile-card', async ({ page, translator }) => {
-  await signIn(page, await createTemporaryMember(EDITOR), translator);
-  await waitForQrCode(page, translator);
-});
+defineRoleScreenshot('profile-card', { role: 'editor', path: '/profile' }, waitForQrCode);
 
 defineScreenshot('profile-card-offline', async ({ page, translator }) => {
   const longName = { firstName: 'Anna-Katharina', lastName: 'Schwarzenbach-Wyss' };
@@ -94,10 +95,8 @@ defineScreenshot('profile-card-lapsed', async ({ page, translator }) => {
 });
 
 defineScreenshot('card-check-page', async ({ page, translator }) => {
-  const cardResponse = page.waitForResponse(CARD_CALLABLE_PATTERN, { timeout: 0 });
-  await signIn(page, await createTemporaryMember(), translator);
-  const { result } = await (await cardResponse).json();
-  await page.goto(result.checkUrl);
+  const member = await openWithRole(page, 'member', '/profile', translator);
+  await openCardCheckPage(page, member.id);
 });
 
 defineScreenshot('profile-details', ({ page, translator }) => openProfileTab(page, translator, 'details'));
@@ -108,13 +107,10 @@ defineScreenshot('profile-licences', ({ page, translator }) => openProfileTab(pa
 
 defineScreenshot('profile-licences-empty', ({ page, translator }) => openProfileTab(page, translator, 'licence'));
 
-defineScreenshot('account', async ({ page, translator }) => {
-  await signIn(page, await createTemporaryMember(), translator);
-  await page.getByText(translator.t('membership:account.summary')).click();
-});
+defineRoleScreenshot('account', ACCOUNT, (page, { t }) =>
+  page.getByText(t('membership:signOut.explanation')).waitFor(),
+);
 
-defineScreenshot('account-deletion', async ({ page, translator }) => {
-  await signIn(page, await createTemporaryMember(), translator);
-  await page.getByText(translator.t('membership:account.summary')).click();
-  await page.getByRole('button', { name: translator.t('membership:deletion.action') }).click();
-});
+defineRoleScreenshot('account-deletion', ACCOUNT, (page, { t }) =>
+  page.getByRole('button', { name: t('membership:deletion.action') }).click(),
+);
