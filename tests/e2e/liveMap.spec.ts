@@ -1,15 +1,23 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { getMapCamera, openMapAt, pressMap, queryRenderedFeatures, waitForMapIdle } from './support/mapHelpers';
+import { getMapCamera, pressMap, queryRenderedFeatures } from './support/mapHelpers';
 import { setConnection } from './support/setConnection';
 
 const SCHYNIGE_PLATTE = { lat: 46.6612, lon: 7.8935 };
 const SCHYNIGE_PLATTE_CAMERA = { lat: expect.closeTo(46.6612, 4), lon: expect.closeTo(7.8935, 4), zoom: 11.5 };
 
 async function waitForSchynigePlattePin(page: Page): Promise<void> {
+  await page.getByTestId('live-map').locator('canvas').waitFor();
   await expect
     .poll(() => queryRenderedFeatures(page, 'sites'))
     .toContainEqual(expect.objectContaining({ id: 'schynige-platte' }));
+}
+
+/** Does not wait for the tiles. */
+async function openSchynigePlatteLink(page: Page): Promise<void> {
+  await page.goto(`/?lat=${SCHYNIGE_PLATTE.lat}&lon=${SCHYNIGE_PLATTE.lon}`);
+  await waitForSchynigePlattePin(page);
+  await expect.poll(() => getMapCamera(page)).toEqual(SCHYNIGE_PLATTE_CAMERA);
 }
 
 test('Acceptance check 1: a guest sees topographic tiles with site pins, and Profile offers sign-in', async ({
@@ -26,17 +34,15 @@ test('Acceptance check 1: a guest sees topographic tiles with site pins, and Pro
 });
 
 test('layers and camera survive a restart without a connection', async ({ page }) => {
-  await openMapAt(page, SCHYNIGE_PLATTE, 11.5);
-  await waitForSchynigePlattePin(page);
+  await openSchynigePlatteLink(page);
   await page.getByRole('button', { name: 'Map layers' }).click();
   await page.getByRole('switch', { name: 'Stations' }).click();
 
   await setConnection(page, 'offline');
   await page.reload();
-  await waitForMapIdle(page);
 
-  expect(await getMapCamera(page)).toEqual(SCHYNIGE_PLATTE_CAMERA);
   await waitForSchynigePlattePin(page);
+  expect(await getMapCamera(page)).toEqual(SCHYNIGE_PLATTE_CAMERA);
   await page.getByRole('button', { name: 'Map layers' }).click();
   await expect(page.getByRole('switch', { name: 'Stations' })).not.toBeChecked();
 });
@@ -65,7 +71,7 @@ test('"Show on map" leads from a search result back to the map at that site', as
 });
 
 test('holding the pointer on the map opens the airspace sheet', async ({ page }) => {
-  await openMapAt(page, SCHYNIGE_PLATTE, 11.5);
+  await openSchynigePlatteLink(page);
 
   await page.getByTestId('live-map').hover();
   await page.mouse.down();

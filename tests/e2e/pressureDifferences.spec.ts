@@ -2,6 +2,8 @@ import { MINUTE_MS } from '@favonio/domain';
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { getFunctionsUrl } from '@dev/stackAddresses';
+
 import { storeTestStations } from '../support/backend/storeTestStations';
 import { createTestStation, createTestStationPair, TEST_STATION_SOURCE } from '../support/fixtures/createTestStation';
 import { stackFirestore } from './support/stackFirestore';
@@ -26,14 +28,16 @@ function createBarometerStation(id: string, name: string, pressureHpa: number, a
   });
 }
 
-/** Restarts the app until the API's memory cache has expired and the pair shows `expectedText`. */
+/** Retries until the API's memory cache has expired and the pair shows `expectedText`. */
 async function openPair(page: Page, label: string, expectedText: string): Promise<Locator> {
   const card = page.getByRole('group', { name: label });
   await expect(async () => {
+    const response = await page.request.get(`${getFunctionsUrl(stackSettings)}/api/stations/acceptance-north/history`);
+    expect(response.ok()).toBe(true);
     await page.goto('/pressure-differences');
     await card.waitFor();
     await expect(card).toContainText(expectedText, { timeout: 5000 });
-  }).toPass({ intervals: [5000] });
+  }).toPass({ intervals: [1000] });
   return card;
 }
 

@@ -57,6 +57,7 @@ defineScreenshot(
     await openLoadedMap(page, INTERLAKEN, 9.2);
     await page.getByRole('button', { name: translator.t('liveMap:layers.title') }).click();
     await expect(page.getByRole('slider').last()).toBeInViewport();
+    await page.waitForFunction(() => [...document.images].every((image) => image.naturalWidth > 0));
   },
   { height: 1180 },
 );
