@@ -3,6 +3,7 @@ import type { i18n } from 'i18next';
 
 import { setConnection } from '../e2e/support/setConnection';
 import { defineScreenshot } from './defineScreenshot';
+import { replaceResponse } from './replaceResponse';
 
 const DOWNLOAD_TIMEOUT_MS = 150_000;
 
@@ -36,10 +37,7 @@ defineScreenshot(
     await page
       .getByRole('button', { name: translator.t('briefing:saveAgain') })
       .waitFor({ timeout: DOWNLOAD_TIMEOUT_MS });
-    await page.route('**/api/site-forecasts', async (route) => {
-      const response = await route.fetch({ headers: { origin: new URL(page.url()).origin } });
-      await route.fulfill({ response, json: { ...(await response.json()), seriesById: {} } });
-    });
+    await replaceResponse(page, '/site-forecasts', { seriesById: {} });
     await page.goto('/briefing');
     await page
       .getByText(/^Niederhorn · /)

@@ -1,7 +1,6 @@
-import { DAY_MS, SERVER_TIME_HEADER } from '@favonio/domain';
+import { DAY_MS } from '@favonio/domain';
 import type { Page } from '@playwright/test';
 
-import { TEST_NOW_MS } from '@dev/fakes/FakeClock';
 import { createTestFoehnForecast, FOEHN_PATH } from '@tests/support/fixtures/createTestFoehnForecast';
 import {
   createTestProfileForecast,
@@ -12,6 +11,7 @@ import {
 
 import { setConnection } from '../e2e/support/setConnection';
 import { defineScreenshot } from './defineScreenshot';
+import { replaceResponse } from './replaceResponse';
 
 const SCREENS = {
   foehn: { path: '/foehn', apiPath: FOEHN_PATH, testId: 'foehn-chart', height: 1300 },
@@ -28,11 +28,6 @@ async function openScreen(page: Page, { path, testId }: { path: string; testId: 
   await page.goto(path);
   await page.getByTestId(testId).waitFor();
   await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
-}
-
-async function replaceResponse(page: Page, apiPath: string, json: object): Promise<void> {
-  const headers = { [SERVER_TIME_HEADER]: String(TEST_NOW_MS), 'Access-Control-Expose-Headers': SERVER_TIME_HEADER };
-  await page.route(`**/api${apiPath}*`, (route) => route.fulfill({ json, headers }));
 }
 
 for (const [name, screen] of Object.entries(SCREENS)) {

@@ -31,6 +31,15 @@ describe('WhereToFly', () => {
     expect(screen.getByText('Main reason: South Föhn')).toBeOnTheScreen();
   });
 
+  it('reports an unknown result when the Föhn forecast is down', async () => {
+    const services = createFlyingDayServices();
+    services.backend.setStatus('/foehn', 503);
+
+    await renderWithServices(saturdayRanking, services);
+
+    expect(screen.getByText('No take-off is known to suit')).toBeOnTheScreen();
+  });
+
   it('shows only the notices that are valid on the chosen day', async () => {
     const services = createFlyingDayServices();
     services.repositories.notices.putEntities(

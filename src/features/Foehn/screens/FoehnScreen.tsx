@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { ForecastSource } from '@/components/forecast/ForecastSource';
 import { OverdueRunNotice } from '@/components/forecast/OverdueRunNotice';
 import { useRunLabel } from '@/components/forecast/runLabels';
@@ -36,7 +37,11 @@ export function FoehnScreen({ route, navigation }: RootScreenProps<'Foehn'>) {
         resource={selectedForecast}
         errorTitle={t('loadFailed')}
         skeleton={<FoehnSkeleton />}
-        empty={<EmptyState icon="wind" title={t('empty.title')} message={t('empty.message')} />}
+        empty={
+          <Card>
+            <EmptyState icon="wind" title={t('empty.title')} message={t('empty.message')} />
+          </Card>
+        }
       >
         {(forecast) => (
           <>

@@ -6,14 +6,15 @@ import { Callout } from '@/components/Callout';
 /** Gives the main reason when no take-off suits. */
 export function RankingAdvice({ ranking }: { ranking: RankedTakeoff[] }) {
   const { t } = useTranslation('assessment');
-  if (ranking[0]?.summary.suitability === 'suitable') {
+  const bestSuitability = ranking[0]?.summary.suitability;
+  if (bestSuitability === 'suitable') {
     return null;
   }
   return (
     <Callout
       tone="warning"
       icon="alert-triangle"
-      title={t('ranking.nothingSuits')}
+      title={t(bestSuitability === 'unknown' ? 'ranking.nothingKnown' : 'ranking.nothingSuits')}
       message={t('ranking.mainReason', { reason: t(`factor.${findRankingMainFactor(ranking)}`) })}
     />
   );

@@ -1,5 +1,6 @@
 import { SUITABILITIES } from '@favonio/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
@@ -9,11 +10,11 @@ import { SuitabilityCell } from './SuitabilityCell';
 export function SuitabilityLegend() {
   const { t } = useTranslation('assessment');
   return (
-    <Row aria-hidden justify="space-between" isWrapping>
+    <Row aria-hidden gap="xs" justify="space-between" isWrapping>
       {SUITABILITIES.map((suitability) => (
         <Row key={suitability} gap="xs">
-          <SuitabilityCell suitability={suitability} />
-          <AppText variant="caption" color="textSecondary">
+          <SuitabilityCell suitability={suitability} style={styles.cell} />
+          <AppText variant="axisLabel" color="textSecondary">
             {t(`suitability.${suitability}`)}
           </AppText>
         </Row>
@@ -21,3 +22,7 @@ export function SuitabilityLegend() {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { minWidth: 15, height: 16 },
+});
