@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 
 import { startBriefingDownload } from '@/core/models/Briefing/Briefing';
 import { sitesQuery } from '@/core/models/Site/Site';
-import { flushUpdates } from '@tests/support/app/advanceTime';
+import { pressControl } from '@tests/support/app/controlActions';
 import { createFlyingDayServices, niederhorn } from '@tests/support/app/createFlyingDayServices';
 import { createTestServices, restartTestServices } from '@tests/support/app/createTestServices';
 import { renderScreen } from '@tests/support/app/renderWithServices';
@@ -20,11 +20,6 @@ function setPhoneLanguages(languageCodes: string[]): void {
   jest
     .mocked(useLocales)
     .mockImplementation(jest.fn().mockReturnValue(languageCodes.map((languageCode) => ({ languageCode }))));
-}
-
-async function pressControl(role: 'button' | 'tab' | 'radio', name: string): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
 }
 
 beforeEach(() => setPhoneLanguages(['en']));

@@ -1,8 +1,9 @@
 import { clampNumber, getAirAtAltitude, getTemperatureLayers } from '@favonio/domain';
 import { useTranslation } from 'react-i18next';
 
-import { ChartText } from '@/components/charts/ChartText';
+import { ChartText, estimateTextWidth } from '@/components/charts/ChartText';
 import type { PlotArea } from '@/components/charts/PlotArea';
+import { typography } from '@/constants/typography';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { useWeatherChartColors } from '@/hooks/useWeatherChartColors';
 
@@ -11,8 +12,6 @@ import type { EmagramLayerProps } from './EmagramLayerProps';
 const LINE_HEIGHT = 14;
 const CURVE_GAP = 10;
 const EDGE_INSET = 6;
-/** Svg text cannot be measured before it is drawn. */
-const CHARACTER_WIDTH = 5.8;
 
 interface PlotLabel {
   text: string;
@@ -26,7 +25,7 @@ interface PlotLabel {
 /** Keeps each label inside the plot, and drops one that would overlap an earlier one. */
 function layOutLabels(labels: PlotLabel[], plot: PlotArea) {
   const boxes = labels.map((label) => {
-    const width = label.text.length * CHARACTER_WIDTH;
+    const width = estimateTextWidth(label.text, typography.axisLabel.fontSize);
     const preferredRight = label.side === 'right' ? label.x + CURVE_GAP + width : label.x - CURVE_GAP;
     const right = clampNumber(preferredRight, plot.left + EDGE_INSET + width, plot.right - EDGE_INSET);
     return { ...label, left: right - width, right };
