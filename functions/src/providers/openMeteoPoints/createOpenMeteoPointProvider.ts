@@ -27,6 +27,7 @@ interface ModelSource {
   credit: Credit;
 }
 
+/** DWD discontinued the regular grid behind the id `icon_eu` in November 2026. */
 const ICON_EU: ModelSource = {
   name: 'ICON-EU',
   modelIds: ['dwd_icon_eu_native'],
