@@ -47,10 +47,11 @@ export function createStationFeatures(
     .sort((first, second) => second.priority - first.priority);
   const minZooms = calculateMinZooms(pins.map((pin) => pin.station));
 
-  const features = pins.flatMap(({ station, isStale }, pinIndex) =>
-    listPinPlacements(station, minZooms[pinIndex] ?? 0, siteGrid).map(({ position, minZoom, maxZoom }) =>
-      createPointFeature(position, { ...createPinProperties(station, isStale), minZoom, maxZoom, sortKey: pinIndex }),
-    ),
-  );
+  const features = pins.flatMap(({ station, isStale }, pinIndex) => {
+    const properties = createPinProperties(station, isStale);
+    return listPinPlacements(station, minZooms[pinIndex] ?? 0, siteGrid).map(({ position, minZoom, maxZoom }) =>
+      createPointFeature(position, { minZoom, maxZoom, sortKey: pinIndex, ...properties }),
+    );
+  });
   return { type: 'FeatureCollection', features };
 }

@@ -1,5 +1,5 @@
 import { projectToMercator, unprojectFromMercator, type MercatorPoint, type Position } from '@favonio/domain';
-import { greatest, group } from 'd3-array';
+import { group } from 'd3-array';
 
 import { getCellIndex, getWorldSizeDp, NEIGHBOUR_OFFSETS } from './pinGrid';
 
@@ -45,15 +45,21 @@ function findNearestSite(siteGrid: SiteGrid, point: MercatorPoint) {
 function displacePoint(siteGrid: SiteGrid, point: MercatorPoint, site: MercatorPoint, zoom: number): MercatorPoint {
   const worldSizeDp = getWorldSizeDp(zoom);
   const angleRad = Math.atan2(point.y - site.y, point.x - site.x);
-  const candidates = ANGLE_OFFSETS_RAD.map((offsetRad) => ({
-    x: site.x + (CLEARANCE_DP * Math.cos(angleRad + offsetRad)) / worldSizeDp,
-    y: site.y + (CLEARANCE_DP * Math.sin(angleRad + offsetRad)) / worldSizeDp,
-  }));
-  // Rounding makes all unobstructed candidates equal, so that the first of them is selected.
-  return (
-    greatest(candidates, (candidate) => Math.round(findNearestSite(siteGrid, candidate).distance * worldSizeDp)) ??
-    point
-  );
+  let best = { point, distanceDp: 0 };
+  for (const offsetRad of ANGLE_OFFSETS_RAD) {
+    const candidate = {
+      x: site.x + (CLEARANCE_DP * Math.cos(angleRad + offsetRad)) / worldSizeDp,
+      y: site.y + (CLEARANCE_DP * Math.sin(angleRad + offsetRad)) / worldSizeDp,
+    };
+    const distanceDp = Math.round(findNearestSite(siteGrid, candidate).distance * worldSizeDp);
+    if (distanceDp >= CLEARANCE_DP) {
+      return candidate;
+    }
+    if (distanceDp > best.distanceDp) {
+      best = { point: candidate, distanceDp };
+    }
+  }
+  return best.point;
 }
 
 /** Many stations stand on a site. At each zoom where the two pins would overlap, the station's moves aside. */
