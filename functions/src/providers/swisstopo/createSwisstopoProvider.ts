@@ -1,13 +1,13 @@
 import { TILE_LAYERS, type TileLayer, type TileLayerId } from '@favonio/domain';
 import sharp from 'sharp';
 
+import { isNotFoundError } from '../isNotFoundError';
 import type { ProviderContext } from '../ProviderContext';
 import { ProviderError } from '../ProviderError';
 import type { TileProvider } from '../TileProvider';
 
 const DEFAULT_BASE_URL = 'https://wmts.geo.admin.ch/1.0.0';
 const HTTP_NO_CONTENT = 204;
-const HTTP_NOT_FOUND = 404;
 
 const WMTS_LAYER_NAMES: Record<TileLayerId, string> = {
   nationalMap: 'ch.swisstopo.pixelkarte-farbe',
@@ -30,14 +30,14 @@ async function assertImageFormat(body: Buffer, expectedFormat: TileLayer['format
 }
 
 export function createSwisstopoProvider({ http, environment }: ProviderContext): TileProvider {
-  const baseUrl = environment.SWISSTOPO_WMTS_URL ?? DEFAULT_BASE_URL;
+  const baseUrl = environment.SWISSTOPO_WMTS_URL || DEFAULT_BASE_URL;
 
   async function fetchOptionalBody(url: string): Promise<Buffer | null> {
     try {
       const { status, body } = await http.fetchBytes(url);
       return status === HTTP_NO_CONTENT ? null : body;
     } catch (error) {
-      if (error instanceof ProviderError && error.httpStatus === HTTP_NOT_FOUND) {
+      if (isNotFoundError(error)) {
         return null;
       }
       throw error;
