@@ -7,7 +7,6 @@ import { encodeGlyphRange } from './encodeGlyphRange';
 import { registerRobotoFont } from './registerRobotoFont';
 
 const VARIANTS_BY_FONT_STACK = {
-  [MAP_FONTS.regular]: '400Regular',
   [MAP_FONTS.medium]: '500Medium',
   [MAP_FONTS.bold]: '700Bold',
 };

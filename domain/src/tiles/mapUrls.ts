@@ -1,7 +1,7 @@
 import { TILE_LAYERS, type TileLayerId } from './tileLayers';
 
 /** The font stacks that the tile function serves. `text-font` takes exactly one of them. */
-export const MAP_FONTS = { regular: 'Roboto Regular', medium: 'Roboto Medium', bold: 'Roboto Bold' } as const;
+export const MAP_FONTS = { medium: 'Roboto Medium', bold: 'Roboto Bold' } as const;
 
 export function getTileUrlTemplate(functionsUrl: string, layerId: TileLayerId): string {
   return `${functionsUrl}/tiles/layers/${layerId}/{z}/{x}/{y}.${TILE_LAYERS[layerId].format}`;

@@ -90,7 +90,7 @@ describe('glyph route', () => {
   beforeAll(() => writeGlyphs(glyphDirectory));
 
   it.each([
-    ['Roboto Regular/0-255', 'ü'],
+    ['Roboto Medium/0-255', 'ü'],
     ['Roboto Medium/256-511', 'Œ'],
     ['Roboto Bold/8192-8447', '’'],
     ['Roboto Bold/8704-8959', '−'],
