@@ -23,7 +23,7 @@ describe('AdminClubsScreen', () => {
 
     await enterText('Search clubs', 'oberl');
 
-    expect(screen.getByText('Berner Oberland · 1 site')).toBeOnTheScreen();
+    expect(screen.getByText('1 site · Berner Oberland')).toBeOnTheScreen();
     expect(screen.queryByText('Club B')).not.toBeOnTheScreen();
   });
 

@@ -17,7 +17,7 @@ export function AdminClubsScreen({ navigation }: RootScreenProps<'AdminClubs'>) 
 
   function formatSubtitle({ id, region }: Club): string {
     const siteCountText = siteCounts && t('clubs.siteCount', { count: siteCounts.get(id) ?? 0 });
-    return [region, siteCountText].filter(Boolean).join(' · ');
+    return [siteCountText, region].filter(Boolean).join(' · ');
   }
 
   return (
