@@ -75,7 +75,13 @@ defineRoleScreenshot('notices-empty', { role: 'editor', path: '/sites/lehn/notic
 
 defineRoleScreenshot(
   'notices-error',
-  { ...NOTICES, prepareBackend: (page) => removeStoredCopy(page, 'notices', 'offline') },
+  {
+    ...NOTICES,
+    async prepareBackend(page) {
+      await page.waitForFunction(() => localStorage.getItem('query:sites'));
+      await removeStoredCopy(page, 'notices', 'offline');
+    },
+  },
   (page, { t }) => page.getByText(t('siteEditor:notices.loadFailed')).waitFor(),
 );
 
