@@ -22,6 +22,8 @@ function getFieldImageDigest(page: Page): Promise<string> {
 }
 
 test('Acceptance check 12: selecting 3000 m changes the wind legend and the map image', async ({ page }) => {
+  // Saves the backend from rendering the Europe and radar frames on the way to the wind map.
+  await page.route(/\/forecast-maps\/(europe|radar)/, (route) => route.abort());
   await page.goto('/forecasts');
   await page.getByRole('tab', { name: 'Regional' }).click();
   await page.getByRole('radio', { name: 'Wind' }).click();
