@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
@@ -8,6 +10,8 @@ const moduleNameMapper = {
   '^@tests/(.*)$': '<rootDir>/tests/$1',
 };
 const modulePathIgnorePatterns = ['<rootDir>/(dev/|functions/)?build/'];
+/** A global lookup is slow in Jest's sandbox. */
+const sandboxInjectedGlobals = ['Array', 'Math', 'Number', 'Object'];
 
 /** Name prefixes of packages that ship only ES modules or untranspiled source. */
 const ES_MODULE_PACKAGES = ['d3-', 'internmap', 'flatbush', 'flatqueue', 'cheap-ruler', 'pbf', '@mapbox/tiny-sdf'];
@@ -24,8 +28,7 @@ function createNodeProject(displayName, testMatch) {
     modulePathIgnorePatterns,
     transform: { '\\.[cm]?[jt]s$': '@swc/jest' },
     transformIgnorePatterns: [`/node_modules/(?!${[...ES_MODULE_PACKAGES, ...DECODER_PACKAGES].join('|')})`],
-    // A global lookup is slow in Jest's sandbox, which dominates per-pixel loops.
-    sandboxInjectedGlobals: ['Math', 'Number'],
+    sandboxInjectedGlobals,
     setupFiles: ['<rootDir>/tests/support/seedPropertyTests.ts'],
   };
 }
@@ -41,12 +44,15 @@ function createPhoneProject(displayName, { watchPlugins, ...preset }) {
     modulePathIgnorePatterns,
     transform: { ...preset.transform, '\\.mjs$': '@swc/jest' },
     transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`, '/@react-native/babel-preset/'],
+    sandboxInjectedGlobals,
     setupFilesAfterEnv: ['<rootDir>/tests/support/app/mockNativeModules.ts'],
   };
 }
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core unused, which doubles the time on two cores.
+  maxWorkers: Math.min(availableParallelism(), 6),
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('node', ['<rootDir>/{domain,functions,scripts,dev}/**/__tests__/*.test.ts']),
