@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 
-import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { RowTexts } from './RowTexts';
 import { Touchable } from './Touchable';
 
 const ICONS = {
@@ -23,16 +23,7 @@ interface ChoiceRowProps {
 export function ChoiceRow({ role, title, subtitle, isChecked, isDisabled, onPress }: ChoiceRowProps) {
   return (
     <Touchable role={role} aria-checked={isChecked} disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
-      <View style={styles.texts}>
-        <AppText variant="titleSmall" weight={isChecked ? 'bold' : 'regular'}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="bodySmall" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
+      <RowTexts title={title} subtitle={subtitle} titleWeight={isChecked ? 'bold' : 'regular'} />
       <Icon
         name={isChecked ? ICONS[role].checked : ICONS[role].unchecked}
         size={22}
@@ -44,5 +35,4 @@ export function ChoiceRow({ role, title, subtitle, isChecked, isDisabled, onPres
 
 const styles = StyleSheet.create({
   row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
-  texts: { flex: 1 },
 });

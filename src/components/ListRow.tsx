@@ -6,6 +6,7 @@ import { spacing } from '@/constants/layout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
+import { RowTexts } from './RowTexts';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -30,16 +31,7 @@ export function ListRow({ title, subtitle, icon, leading, detail, trailing, onPr
         </IconDisc>
       )}
       {leading}
-      <View style={styles.texts}>
-        <AppText variant="titleSmall" weight="medium">
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="bodySmall" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
+      <RowTexts title={title} subtitle={subtitle} />
       {detail ? (
         <AppText color="textSecondary" align="right" style={styles.detail}>
           {detail}
@@ -61,6 +53,5 @@ export function ListRow({ title, subtitle, icon, leading, detail, trailing, onPr
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
-  texts: { flex: 1 },
   detail: { maxWidth: '40%' },
 });
