@@ -21,14 +21,14 @@ function createForecastsPage({ page, translator }: { page: Page; translator: i18
     await expect(map).not.toHaveAttribute('aria-label', t('map.empty'));
   }
 
-  async function open(): Promise<void> {
+  async function openForecasts(): Promise<void> {
     await page.goto('/forecasts');
     await expect(map).not.toHaveAttribute('aria-label', t('map.empty'));
     await waitForMapIdle(page);
   }
 
   async function openRegional(option?: 'precipitation' | 'clouds' | 'wind'): Promise<void> {
-    await open();
+    await openForecasts();
     await changeFrame(() => page.getByRole('tab', { name: t('regions.regional') }).click());
     if (option) {
       await changeFrame(() => page.getByRole('radio', { name: t(`regionalOptions.${option}`) }).click());
@@ -50,7 +50,7 @@ function createForecastsPage({ page, translator }: { page: Page; translator: i18
     return page.getByRole('button', { name: t('timeline.play') }).click();
   }
 
-  return { open, openRegional, changeFrame, moveSlider, toggleOption, startPlayback };
+  return { openForecasts, openRegional, changeFrame, moveSlider, toggleOption, startPlayback };
 }
 
 type Scenario = (forecasts: ReturnType<typeof createForecastsPage>, page: Page) => Promise<void>;
@@ -59,15 +59,15 @@ function defineForecastScreenshot(name: string, prepareState: Scenario): void {
   defineScreenshot(`forecasts-${name}`, (context) => prepareState(createForecastsPage(context), context.page));
 }
 
-defineForecastScreenshot('europe', (forecasts) => forecasts.open());
+defineForecastScreenshot('europe', (forecasts) => forecasts.openForecasts());
 
 defineForecastScreenshot('temperature', async (forecasts) => {
-  await forecasts.open();
+  await forecasts.openForecasts();
   await forecasts.toggleOption('temperature');
 });
 
 defineForecastScreenshot('theta-e', async (forecasts, page) => {
-  await forecasts.open();
+  await forecasts.openForecasts();
   await forecasts.toggleOption('temperature');
   await forecasts.toggleOption('thetaE');
   await pressMap(page, { lat: 44, lon: 3 });
@@ -116,16 +116,16 @@ defineForecastScreenshot('overdue-without-clouds', async (forecasts, page) => {
     const headers = { [SERVER_TIME_HEADER]: String(manifest.runTime + DAY_MS), 'Access-Control-Expose-Headers': '*' };
     await route.fulfill({ headers, json: { ...manifest, steps } });
   });
-  await forecasts.open();
+  await forecasts.openForecasts();
 });
 
 defineForecastScreenshot('offline', async (forecasts, page) => {
-  await forecasts.open();
+  await forecasts.openForecasts();
   await setConnection(page, 'offline');
 });
 
 defineForecastScreenshot('offline-not-stored', async (forecasts, page) => {
-  await forecasts.open();
+  await forecasts.openForecasts();
   await setConnection(page, 'offline');
   await forecasts.moveSlider(0.7);
   await page.getByRole('alert').waitFor();

@@ -11,6 +11,7 @@ import { requestSignInCode, signIn } from '@tests/e2e/support/signIn';
 
 import { defineRoleScreenshot } from './defineRoleScreenshot';
 import { defineScreenshot } from './defineScreenshot';
+import { removeStoredCopy, STATES_WITHOUT_COPY } from './removeStoredCopy';
 
 const CARD_CALLABLE_PATTERN = '**/issueMembershipCard';
 const ACCOUNT = { role: 'member', path: '/account' } as const;
@@ -114,3 +115,14 @@ defineRoleScreenshot('account', ACCOUNT, (page, { t }) =>
 defineRoleScreenshot('account-deletion', ACCOUNT, (page, { t }) =>
   page.getByRole('button', { name: t('membership:deletion.action') }).click(),
 );
+
+for (const { stateName, connection, stateRole } of STATES_WITHOUT_COPY) {
+  defineRoleScreenshot(
+    `profile-licences-${stateName}`,
+    { role: 'member', path: '/profile', prepareBackend: (page) => removeStoredCopy(page, 'licences', connection) },
+    async (page, { t }) => {
+      await page.getByRole('tab', { name: t('membership:tabs.licence') }).click();
+      await page.getByRole(stateRole).last().waitFor();
+    },
+  );
+}

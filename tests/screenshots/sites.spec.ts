@@ -58,3 +58,12 @@ for (const [name, path] of Object.entries(UNKNOWN_PATHS)) {
     await page.getByRole('alert').waitFor();
   });
 }
+
+defineScreenshot(
+  'site-detail-error',
+  async ({ page }) => {
+    await page.route('**/api/**', (route) => route.fulfill({ status: 503 }));
+    await openLoadedScreen(page, '/sites/schynige-platte');
+  },
+  { height: 2400 },
+);
