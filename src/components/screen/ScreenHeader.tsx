@@ -16,11 +16,11 @@ interface ScreenHeaderProps {
 
 /** The header of a pushed screen: back button and centred title. */
 export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps) {
-  // The back button's side mirrors the actions' width, which keeps the title centred.
+  // The back button's side grows to the actions' width, which centres the title unless it needs that room.
   const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <Row gap="xs" style={styles.header}>
-      <View style={[styles.side, { width: actionsWidth }]}>
+      <View style={[styles.side, styles.backSide, { maxWidth: Math.max(actionsWidth, size.touchTarget) }]}>
         <BackButton />
       </View>
       <View style={styles.titles}>
@@ -43,5 +43,6 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps) {
 const styles = StyleSheet.create({
   header: { minHeight: 60, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   side: { minWidth: size.touchTarget, flexDirection: 'row' },
-  titles: { flex: 1 },
+  backSide: { flexGrow: 100 },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -14,7 +14,8 @@ const MAX_FACTOR_COUNT = 2;
 export function CurrentAssessment({ site, reading }: { site: Site; reading: Reading | null }) {
   const { t } = useTranslation('assessment');
   const { suitability, reasons } = useCurrentAssessment(site, reading);
-  const factors = [...new Set(reasons.map(({ factor }) => factor))].slice(0, MAX_FACTOR_COUNT);
+  const decidingReasons = reasons.filter((reason) => reason.suitability === suitability);
+  const factors = [...new Set(decidingReasons.map(({ factor }) => factor))].slice(0, MAX_FACTOR_COUNT);
   return (
     <View style={styles.assessment}>
       <Badge label={t(`suitability.${suitability}`)} {...suitabilityStyles[suitability]} />
