@@ -66,5 +66,7 @@ export async function writeEmulatorProject(settings: StackSettings, { isWatching
   if (isWatching) {
     watchFile(rulesFile, copyRules);
     await bundler.watch();
+  } else {
+    await bundler.dispose();
   }
 }
