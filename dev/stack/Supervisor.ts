@@ -5,7 +5,7 @@ import { describeError } from '@functions/describeError';
 
 const TERMINATION_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 const INTERRUPTED_EXIT_CODE = 130;
-const SHUTDOWN_TIMEOUT_MS = 20_000;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 type ProcessOptions = Pick<SpawnOptions, 'cwd' | 'stdio'> & { environment?: Record<string, string> };
 
@@ -23,6 +23,7 @@ async function stopProcessGroup(child: ChildProcess): Promise<void> {
 /** Owns the child processes of a command and stops all of them when the command ends, fails or is interrupted. */
 export class Supervisor {
   private readonly children: ChildProcess[] = [];
+  private readonly adoptedProcessIds: number[] = [];
   private isStopping = false;
 
   static runCommand(command: (supervisor: Supervisor) => Promise<void>): void {
@@ -50,6 +51,11 @@ export class Supervisor {
     }
   }
 
+  /** Registers a process that a child has detached, and that would outlive that child if it had to be killed. */
+  adoptProcess(processId: number): void {
+    this.adoptedProcessIds.push(processId);
+  }
+
   async waitForInterrupt(): Promise<void> {
     await once(process, 'SIGINT');
   }
@@ -74,6 +80,12 @@ export class Supervisor {
     if (message) {
       console.error(message);
     }
-    void Promise.allSettled(this.children.map(stopProcessGroup)).then(() => process.exit(exitCode));
+    void this.stopProcesses().then(() => process.exit(exitCode));
+  }
+
+  private async stopProcesses(): Promise<void> {
+    await Promise.allSettled(this.children.map(stopProcessGroup));
+    // process.kill throws for a process that has already ended.
+    await Promise.allSettled(this.adoptedProcessIds.map(async (processId) => process.kill(processId, 'SIGKILL')));
   }
 }

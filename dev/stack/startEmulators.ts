@@ -3,7 +3,9 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { PassThrough } from 'node:stream';
 
-import { DEV_PROJECT_ID } from '../stackAddresses';
+import { z } from 'zod';
+
+import { DEV_PROJECT_ID, getStackPorts, LOOPBACK_HOST } from '../stackAddresses';
 import { OFFLINE_CLI_ENVIRONMENT } from './createStackEnvironment';
 import type { StackSettings } from './StackSettings';
 import type { Supervisor } from './Supervisor';
@@ -21,8 +23,19 @@ const EMULATOR_ENVIRONMENT = {
 
 type EmulatorName = 'auth' | 'firestore' | 'functions';
 
+const hubResponseSchema = z.object({ firestore: z.object({ pid: z.int().positive() }) });
+
+async function fetchFirestoreProcessId(settings: StackSettings): Promise<number> {
+  const response = await fetch(`http://${LOOPBACK_HOST}:${getStackPorts(settings).hub}/emulators`);
+  return hubResponseSchema.parse(await response.json()).firestore.pid;
+}
+
 /** Resolves when the emulators accept requests. Errors go to the console, and all output to a log file. */
-export function startEmulators(supervisor: Supervisor, settings: StackSettings, names: EmulatorName[]): Promise<void> {
+export async function startEmulators(
+  supervisor: Supervisor,
+  settings: StackSettings,
+  names: EmulatorName[],
+): Promise<void> {
   const logFile = path.join(settings.buildDirectory, 'emulators.log');
   const args = ['emulators:start', '--only', names.join(','), '--project', DEV_PROJECT_ID];
   const child = supervisor.startServer('firebase', args, {
@@ -37,7 +50,7 @@ export function startEmulators(supervisor: Supervisor, settings: StackSettings, 
   child.stderr?.pipe(output, { end: false });
   output.pipe(createWriteStream(logFile));
 
-  return new Promise((resolve) => {
+  await new Promise<void>((resolve) => {
     createInterface(output).on('line', (line) => {
       if (READY_PATTERN.test(line)) {
         resolve();
@@ -46,4 +59,5 @@ export function startEmulators(supervisor: Supervisor, settings: StackSettings, 
       }
     });
   });
+  supervisor.adoptProcess(await fetchFirestoreProcessId(settings));
 }
