@@ -15,6 +15,8 @@ export default defineConfig({
   reporter: 'list',
   // The tests share one backend, and software WebGL uses every core.
   workers: 1,
+  // The Firestore emulator occasionally leaves a query unanswered that starts during a commit.
+  retries: 1,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   projects: [

@@ -1,7 +1,7 @@
-import type { Notice } from '@favonio/domain';
+import { EventEmitter, once } from 'node:events';
+
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
-import type { CollectionChanges } from '@/core/cache/SyncedCollection';
 import { createNoticeRepository } from '@/core/models/Notice/createNoticeRepository';
 import { createStationPairRepository } from '@/core/models/StationPair/createStationPairRepository';
 import { ConnectionError } from '@/core/services/requestErrors';
@@ -68,16 +68,16 @@ describe('fetchChanges', () => {
 
 describe('subscribeToChanges', () => {
   it('delivers a write by another client', async () => {
-    const nextChanges = new Promise<CollectionChanges<Notice>>((resolve) => {
-      const unsubscribe = guestNotices.subscribeToChanges(undefined, (changes) => {
-        unsubscribe();
-        resolve(changes);
-      });
-    });
+    await editorNotices.saveDocument(firstNotice);
+    const deliveries = new EventEmitter();
+    const unsubscribe = guestNotices.subscribeToChanges(undefined, (changes) => deliveries.emit('changes', changes));
+    // The emulator can leave a listener unanswered if a write commits while it is being registered.
+    await once(deliveries, 'changes');
 
-    await editorNotices.saveDocument(secondNotice);
+    const [[changes]] = await Promise.all([once(deliveries, 'changes'), editorNotices.saveDocument(secondNotice)]);
+    unsubscribe();
 
-    expect((await nextChanges).updated).toEqual([secondNotice]);
+    expect(changes.updated).toEqual([firstNotice, secondNotice]);
   });
 });
 

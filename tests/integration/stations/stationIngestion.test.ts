@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { DAY_MS, HOUR_MS, type Reading } from '@favonio/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
@@ -14,21 +16,18 @@ import { createTestStationProvider } from '@tests/support/backend/createTestStat
 import { createTestReading, createTestStation, getTimeBeforeNowMs } from '@tests/support/fixtures/createTestStation';
 
 const STATION_ID = 'meteoswiss-INT';
+const POLL_INTERVAL_MS = 20;
 
 function ingestReading(context: ServiceContext, reading: Partial<Reading>, overrides: Partial<StationProvider> = {}) {
   const station = createTestStation({ id: reading.stationId ?? STATION_ID, reading });
   return ingestSource(context, { ...createTestStationProvider([station]), ...overrides }, 0);
 }
 
-function waitForSnapshot(firestore: Firestore, sourceId: string): Promise<void> {
-  return new Promise((resolve) => {
-    const unsubscribe = firestore.doc(`stationSources/${sourceId}`).onSnapshot((document) => {
-      if (document.exists) {
-        unsubscribe();
-        resolve();
-      }
-    });
-  });
+/** Polls, because the emulator can leave a listener unanswered that starts during a commit. */
+async function waitForSnapshot(firestore: Firestore, sourceId: string): Promise<void> {
+  while (!(await firestore.doc(`stationSources/${sourceId}`).get()).exists) {
+    await sleep(POLL_INTERVAL_MS);
+  }
 }
 
 describe('station ingestion', () => {
